@@ -1,0 +1,1 @@
+"""The Evenhour API server."""
