@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'impact' | 'success';
+
+export interface HapticsService {
+  play(effect: HapticEffect): void;
+}

@@ -1,0 +1,2 @@
+/** Removes a listener. */
+export type Unsubscribe = () => void;
