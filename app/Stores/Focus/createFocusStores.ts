@@ -1,0 +1,7 @@
+import type { StoreDependencies } from '@Stores/storeDependencies';
+
+export type FocusStores = Record<never, never>;
+
+export function createFocusStores(_dependencies: StoreDependencies): FocusStores {
+  return {};
+}

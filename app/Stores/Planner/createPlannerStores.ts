@@ -1,0 +1,7 @@
+import type { StoreDependencies } from '@Stores/storeDependencies';
+
+export type PlannerStores = Record<never, never>;
+
+export function createPlannerStores(_dependencies: StoreDependencies): PlannerStores {
+  return {};
+}

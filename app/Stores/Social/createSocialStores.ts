@@ -1,0 +1,7 @@
+import type { StoreDependencies } from '@Stores/storeDependencies';
+
+export type SocialStores = Record<never, never>;
+
+export function createSocialStores(_dependencies: StoreDependencies): SocialStores {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '@Services/unsubscribe';
+import type { AppRuntime } from '@Subscribers/AppRuntime';
+
+export function startInsightsSubscribers(_runtime: AppRuntime): Unsubscribe[] {
+  return [];
+}
