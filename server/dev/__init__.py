@@ -1,0 +1,1 @@
+"""Development stand-ins and sample data. Nothing in `evenhour` imports this package."""

@@ -1,0 +1,45 @@
+from typing import Annotated, Any
+
+from fastapi import Depends, Response
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from evenhour.auth.service import authenticate_token, renew_token
+from evenhour.auth.tokens import TokenClaims, UnauthenticatedError
+from evenhour.dependencies import ClientIp, ResourcesDep
+from evenhour.errors import ErrorCode, declare_errors
+
+RENEWED_TOKEN_HEADER = "X-Renewed-Token"  # noqa: S105 (a header name, not a credential)
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def authenticate_request(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    resources: ResourcesDep,
+    response: Response,
+) -> TokenClaims:
+    if credentials is None:
+        raise UnauthenticatedError("The Authorization header must hold a bearer token")
+    database, secret_key = resources.database, resources.settings.secret_key
+    claims = await authenticate_token(database, secret_key, credentials.credentials)
+    if claims.is_due_for_renewal:
+        response.headers[RENEWED_TOKEN_HEADER] = await renew_token(database, secret_key, claims)
+    return claims
+
+
+Caller = Annotated[TokenClaims, Depends(authenticate_request)]
+
+
+async def limit_code_lookups(caller: Caller, client_ip: ClientIp, resources: ResourcesDep) -> None:
+    """Bound the guessing of join codes and partner codes, which share one allowance."""
+    limiter, settings = resources.rate_limiter, resources.settings
+    await limiter.count_request(
+        "code-lookups-per-user", caller.user_id, settings.hourly_code_lookups_per_user
+    )
+    await limiter.count_request(
+        "code-lookups-per-ip", client_ip, settings.hourly_code_lookups_per_ip
+    )
+
+
+def declare_authenticated_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
+    return declare_errors(ErrorCode.UNAUTHENTICATED, *codes)

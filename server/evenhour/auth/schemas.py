@@ -1,0 +1,34 @@
+from typing import Annotated
+
+from email_validator import validate_email
+from pydantic import AfterValidator, Field
+
+from evenhour.codes import TypedCode
+from evenhour.profiles.schemas import Profile
+from evenhour.schemas import Schema
+
+
+def normalize_email(email: str) -> str:
+    address = validate_email(email.strip(), check_deliverability=False, allow_smtputf8=False)
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
+Email = Annotated[
+    str,
+    Field(max_length=254, json_schema_extra={"format": "email"}),
+    AfterValidator(normalize_email),
+]
+
+
+class CodeRequest(Schema):
+    email: Email
+
+
+class CodeVerification(Schema):
+    email: Email
+    code: TypedCode
+
+
+class SignInResult(Schema):
+    token: str
+    profile: Profile

@@ -1,0 +1,76 @@
+"""The declarative base and the connection pool."""
+
+from collections.abc import Mapping, Sequence
+from datetime import datetime
+from typing import Any, ClassVar
+
+from pydantic import PostgresDsn
+from sqlalchemy import URL, DateTime, Executable, MetaData, Row, make_url
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from evenhour.settings import DatabaseSettings
+
+# Each timeout is below the app's 10-second request timeout, so the app receives a 503.
+POOL_TIMEOUT_SECONDS = 8
+CONNECT_ARGUMENTS = {
+    "connect_timeout": 3,
+    "tcp_user_timeout": 5000,
+    "options": "-c statement_timeout=5000",
+}
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {datetime: DateTime(timezone=True)}
+
+
+def build_engine_url(database_url: PostgresDsn | str) -> URL:
+    return make_url(str(database_url)).set(drivername="postgresql+psycopg")
+
+
+class Database:
+    """One pool with two entry points: transactional sessions and single-statement reads."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_async_engine(
+            build_engine_url(settings.database_url),
+            isolation_level="AUTOCOMMIT",
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SECONDS,
+            connect_args=CONNECT_ARGUMENTS,
+            hide_parameters=True,
+        )
+        self.create_session = async_sessionmaker(
+            self.engine.execution_options(isolation_level="READ COMMITTED"), expire_on_commit=False
+        )
+
+    async def fetch_rows(
+        self, statement: Executable, parameters: Mapping[str, object] | None = None
+    ) -> Sequence[Row[*tuple[Any, ...]]]:
+        """Run one read-only `statement` without the BEGIN and ROLLBACK round trips.
+
+        A stale pooled connection invalidates the whole pool and the read is repeated once. Every
+        authenticated request starts with such a read, so no ping is needed at checkout.
+        """
+        try:
+            return await self._execute(statement, parameters)
+        except DBAPIError as error:
+            if not error.connection_invalidated:
+                raise
+            return await self._execute(statement, parameters)
+
+    async def _execute(
+        self, statement: Executable, parameters: Mapping[str, object] | None
+    ) -> Sequence[Row[*tuple[Any, ...]]]:
+        async with self.engine.connect() as connection:
+            return (await connection.execute(statement, parameters)).all()
