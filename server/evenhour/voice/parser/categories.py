@@ -1,11 +1,11 @@
-"""Keyword classification of a title."""
+"""The category: stated by name ("as a focus task"), or inferred from keywords of the title."""
 
-from evenhour.voice.parser.draft import TaskCategory
-from evenhour.voice.parser.patterns import compile_phrase, join_word_list
+from evenhour.task_category import TaskCategory
+from evenhour.voice.parser.patterns import Extraction, compile_phrase, join_word_list, replace_match
 
 # The GENERAL entry lists errands whose words would otherwise match another category.
 _KEYWORDS = {
-    TaskCategory.GENERAL: """work(?:ing)? out, (?:yard|garden|house|blood) work, (?:after|before) work,
+    TaskCategory.GENERAL: """work(?:ing)? out, (?:yard|garden|house|blood|after|before) work,
         doctor, dentist, vet, buy, pay, pick up, drop off, clean, cook, pack, return""",
     TaskCategory.FOCUS: """focus(?:ed)?, deep work, concentrate, pomodoro, study(?:ing)?, revise,
         revision, homework, assignment, essay, thesis, dissertation, exam, research, read(?:ing)?,
@@ -24,6 +24,22 @@ _KEYWORD_PATTERNS = {
     category: compile_phrase(f"{join_word_list(word_list)}s?")
     for category, word_list in _KEYWORDS.items()
 }
+_CATEGORY_NAME = r"(?P<name>non[ -]?focus|focus|work|general)"
+_STATED_CATEGORIES = (
+    compile_phrase(rf"(?:as an?|(?:add|create|make|schedule) an?|new) {_CATEGORY_NAME} task"),
+    compile_phrase(rf"(?:(?:in|under) )?(?:the )?{_CATEGORY_NAME} category"),
+    compile_phrase(rf"(?:(?:in|under|with) )?(?:the )?category(?: is|:)? {_CATEGORY_NAME}"),
+    compile_phrase(rf"(?:mark|tag|file) (?:it )?(?:as|under) {_CATEGORY_NAME}"),
+)
+
+
+def extract_stated_category(text: str) -> Extraction[TaskCategory | None]:
+    for pattern in _STATED_CATEGORIES:
+        if match := pattern.search(text):
+            name = match["name"].upper()
+            category = TaskCategory.NON_FOCUS if name.startswith("NON") else TaskCategory(name)
+            return Extraction(category, replace_match(match))
+    return Extraction(None, text)
 
 
 def classify_title(title: str) -> TaskCategory:

@@ -59,12 +59,13 @@ _OFFSET = (
 # "7-30" is a time only when its minutes cannot be the end hour of a range, as in "7-10".
 _MINUTES = (
     r"[:.h](?P<digit_minutes>[0-5]\d)"
-    rf"|(?: |-(?=[a-z3-5]))(?P<spoken_minutes>[0-5]\d|{ZERO_WORD}[ -](?:{UNIT_WORD}|\d)"
+    rf"|(?: |(?<=[a-z])-|-(?=[3-5]))(?P<spoken_minutes>[0-5]\d|{ZERO_WORD}[ -](?:{UNIT_WORD}|\d)"
     rf"|{TWO_DIGIT_WORDS})"
     r"| hundred"
 )
 _SUFFIXES = (
-    r"(?P<military> ?(?:hours|hrs))?(?P<oclock> ?o'clock)?(?: ?(?P<meridiem>[ap]m))?"
+    r"(?P<military>(?:(?<=\d{4})|(?<=:\d\d)|(?<=hundred)) ?(?:hours|hrs))?"
+    r"(?P<oclock> ?o'clock)?(?: ?(?P<meridiem>[ap]m))?"
     r"(?:[ -]?ish| sharp)?"
     rf"(?:,? (?:in the|at|this|(?=tonight)) ?(?P<period>{DAY_PERIOD}))?"
 )

@@ -11,52 +11,65 @@ from evenhour.voice.parser.patterns import (
 
 _ARTICLE = r"(?:(?:an?|the|this|my|some|another) )?"
 _ENTRY = (
-    r"(?:(?:new|calendar|recurring|repeating) ){0,2}"
-    r"(?:task|event|reminder|entry|notification|alert|to-?do)"
+    r"(?:(?:new|calendar|recurring|repeating|daily|weekly) ){0,2}"
+    r"(?:task|event|reminder|entry|notification|alert|to-?do)(?: alert| reminder)?"
 )
+_CREATION_VERB = r"(?:add|create|make|set(?: up| me)?|schedule|put(?: in)?|give me|send me)"
 _INTERJECTION = join_word_list(
     """hey, hi, hello, ok, okay, alright, all right, so, well, oh, yes, yeah, yep, sure, actually,
-    please, kindly, just, also, and, then, evenhour, thanks, thank you, good morning,
-    (?:great|cool|no|now|right)(?=,)"""
+    please, kindly, probably, maybe, really, just, also, and, then, evenhour, good morning,
+    (?:great|cool|perfect|awesome|no|now|right)(?=,|$),
+    (?:thanks|thank you)(?: a lot| so much| very much)?(?=,|$| please)"""
 )
 _REQUEST = join_word_list(
-    """(?:can|could|would|will) (?:you|i|we), (?:i|we)(?:'d| would) like(?: you)?(?: to)?,
+    r"""(?:can|could|would|will) (?:you|i|we), (?:i|we)(?:'d| would) like(?: you)?(?: to)?,
     (?:i|we) (?:want|need)(?: you)?(?: to)?, (?:i|we)(?:'ve)? (?:have |got |have got )to,
-    (?:i|we)(?: have|'ve got| have got| got)(?= an? |$), i have, i(?:'ve)? gotta, i wanna,
+    (?:i|we)(?: have got| have|'ve got| got), i(?:'ve)? gotta, i wanna,
     (?:i|we) (?:should|must|will), (?:i|we)'ll, (?:i'm|i am|we're|we are) (?:going to|gonna),
-    (?:need|have|got|want) to, gotta, let's, let me, there(?:'s| is), it(?:'s| is| will be),
+    (?:need|have|got|want) to, gotta, let's, let me(?: know)?(?: about)?,
+    (?:i'm|i am|we're|we are)(?= \w{2,20}ing\b), there(?:'s| is),
+    it(?:'s| is| will be),
     (?:remind|notify|alert|tell) me(?: (?:to|about|of|that|for))?, remember(?: to| that)?,
     (?:don't|do not)(?: let me)? forget(?: to| about)?, make sure(?: to| i| that)?, note to self"""
 )
 _ENTRY_COMMAND = (
-    r"(?:(?:add|create|make|set(?: up)?|schedule|put(?: in)?|start|give me|send me) )?"
+    rf"(?:{_CREATION_VERB} )?"
     rf"{_ARTICLE}{_ENTRY}(?: for me)?(?: (?:to|for|about|of|that|as|saying)\b|(?=[:,]|$))"
-    rf"|(?:add|create|make|set(?: up)?|schedule|put) {_ARTICLE}{_ENTRY}|new {_ENTRY}"
-    r"|(?:block|set aside|reserve|schedule|make|find|add)(?: out| off)?(?: some)? time(?: to| for)?"
+    rf"|{_CREATION_VERB} {_ARTICLE}{_ENTRY}|new {_ENTRY}"
+    r"|(?:block|set aside|reserve|schedule|make|find|add)(?: out| off| me)?(?: some| a)? time"
 )
 _SCHEDULING_VERB = (
-    r"(?:(?:schedule|add|pencil in|put in|put down|slot in|set aside|block(?: out| off)?)"
-    r"(?: me)?(?: for)?|(?:set(?: up)?|book|create|plan|arrange|make|put)"
-    r"(?= (?:an? )?(?:[\w-]{1,20} )?(?:meeting|call|session|block)\b))"
+    r"(?:schedule|add|pencil(?: me)? in|put in(?= an? )|(?:put|note|mark)(?: me)? down|slot in|set aside"
+    r"|block(?: out| off|(?! party))|mark my calendar|(?:set(?: up)?|book|put(?: in)?)(?=$)"
+    # These verbs are commands only before a calendar entry: "book a table" is a task.
+    r"|(?:set(?: up)?|book|create|plan|arrange|organi[sz]e|make|put(?: in)?)"
+    r"(?= (?:an? |the )?(?:[\w-]{1,20} )?(?:meeting|call|session|block|date|event)\b(?! room)))"
 )
 _LEADING_COMMAND = compile_pattern(
     rf"(?:{_INTERJECTION}|{_ENTRY_COMMAND}|{_REQUEST}|{_SCHEDULING_VERB})(?:[ ,:]+|$)"
 )
-_CALENDAR_REFERENCE = compile_phrase(
-    r"(?:to|on|onto|in|into) (?:(?:my|the|your|our) (?:schedule|agenda|plan|day|to-?do list|tasks)"
-    r"|(?:(?:my|the|your|our) )?(?:calend[ae]r|planner|diary))"
-)
 # These verbs are commands in "put lunch on my calendar", but not in "put the bins out".
-_PLACEMENT_VERB = compile_phrase(r"(?:put|place|mark|enter|save|set)(?: down)?")
+_PLACEMENT_VERB = r"(?:put|place|mark|enter|save|set|note)(?: down)?"
+_POLITE_PREFIX = r"(?:(?:and|so|please|can you|could you) ){0,3}"
+_CALENDAR_REFERENCE = compile_phrase(
+    rf"(?:{_POLITE_PREFIX}(?:add|added|{_PLACEMENT_VERB})(?: it| this| that)? )?"
+    r"(?:to|on|onto|in|into) (?:(?:my|the|your|our) (?:schedule|agenda|to-?do list)"
+    r"|my (?:plan|day|tasks|appointments)"
+    r"|(?:(?:my|the|your|our) (?:work )?)?(?:calend[ae]r|planner))"
+)
+_LEADING_PLACEMENT_VERB = compile_pattern(
+    rf"(?:^|(?<=please )|(?<=you )|(?<=[.,{PLACEHOLDER}] )){_PLACEMENT_VERB}\b"
+)
 _TRAILING_COMMAND = compile_pattern(
-    r"(?:^|[ ,]+)(?:please|thanks|thank you|(?<!gift )for me|ok|okay|(?:and )?remind me)$"
+    rf"(?:(?:^|,? ){_POLITE_PREFIX}(?:please|thanks|(?<=, )thank you|(?<=, )ok(?:ay)?"
+    r"|(?:don't forget to )?(?:remind|notify) me|set (?:a )?reminder)){1,3}$"
 )
 _FILLER_WORD = compile_pattern(
     join_word_list(
         """a, an, the, this, that, that's, it, it's, its, i, me, my, you, we, is, are, be, will,
         would, should, can, and, or, but, so, at, on, in, for, to, of, from, by, as, about, around,
-        up, down, time, date, event, task, reminder, calendar, start(?:s|ing)?, begin(?:s|ning)?,
-        set, put, make, add, schedule, scheduled, block, mark, do, please, thanks, thank, yes, no,
+        up, down, time, event, task, reminder, calendar, start(?:s|ing)?, begin(?:s|ning)?,
+        set, put, make, add, schedule, scheduled, happening, please, thanks, thank, yes, no,
         ok, okay, good, great, fine, right, correct, sounds, bye, much, very, long, sometime"""
     )
 )
@@ -69,7 +82,7 @@ def remove_calendar_references(text: str) -> str:
     reference = _CALENDAR_REFERENCE.search(text)
     if reference is None:
         return text
-    preceding_text = _PLACEMENT_VERB.sub("add", text[: reference.start()], count=1)
+    preceding_text = _LEADING_PLACEMENT_VERB.sub("add", text[: reference.start()], count=1)
     return f"{preceding_text}{PLACEHOLDER}{text[reference.end() :]}"
 
 

@@ -6,8 +6,9 @@ from collections.abc import Callable
 from contextlib import suppress
 from datetime import date, timedelta
 
-from evenhour.voice.parser.number_words import CARDINAL, ORDINAL, parse_number
+from evenhour.voice.parser.number_words import CARDINAL, ORDINAL, TWO_DIGIT_WORDS, parse_number
 from evenhour.voice.parser.patterns import (
+    FUNCTION_WORD,
     PLACEHOLDER,
     Extraction,
     compile_phrase,
@@ -20,6 +21,7 @@ _DateResolver = Callable[[re.Match[str], date], date]
 
 _DAYS_PER_WEEK = 7
 _MONTHS_PER_YEAR = 12
+_CENTURY_START_YEAR = 2000
 _WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
 _MONTH_PREFIXES = "jan feb mar apr may jun jul aug sep oct nov dec"
 _MONTH_NUMBERS = {prefix: index + 1 for index, prefix in enumerate(_MONTH_PREFIXES.split())}
@@ -28,17 +30,16 @@ _MONTH_NAME = join_word_list(
     december, (?:jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\.?"""
 )
 
-_WEEKDAY_NAME = join_alternatives(_WEEKDAY_NAMES)
-_WEEKDAY = rf"(?P<weekday>{_WEEKDAY_NAME})"
-_WEEKDAY_PREFIX = rf"(?:(?:this |next )?{_WEEKDAY_NAME},? )?"
+WEEKDAY_NAME = join_alternatives(_WEEKDAY_NAMES)
+_WEEKDAY = rf"(?P<weekday>{WEEKDAY_NAME})"
+_WEEKDAY_PREFIX = rf"(?:(?:this |next )?{WEEKDAY_NAME},? )?"
 _MONTH = rf"(?P<month>{_MONTH_NAME})"
 _DAY = rf"(?P<day>{ORDINAL}|{CARDINAL})(?! ?(?:[ap]m|o'clock|hours?|minutes?)\b)"
-_YEAR = r"(?:,? (?P<year>20\d\d))?"
+_YEAR = rf"(?:,? (?:20|twenty )(?P<year>\d\d|{TWO_DIGIT_WORDS}))?"
 _INTERVAL = rf"(?P<count>{CARDINAL}|a) (?P<unit>day|week|fortnight|month)s?"
 # "On the 3rd at noon" is a date, and "on the 3rd floor" is not.
-_DAY_BOUNDARY = (
-    rf"(?=$|[.,!?]| (?:{PLACEHOLDER}|\d|(?:at|from|for|in|to|with|and|around|by|between|i)\b))"
-)
+_DAY_BOUNDARY = rf"(?=$|[.,!?]| (?:{PLACEHOLDER}|\d|{FUNCTION_WORD}\b))"
+_MORE_WEEKDAYS = rf"(?:(?:,|,? and) {WEEKDAY_NAME}s?){{0,6}}"
 
 
 def _add_months(start_date: date, month_count: int) -> date:
@@ -62,7 +63,7 @@ def _resolve_iso_date(match: re.Match[str], _today: date) -> date:
 def _resolve_month_and_day(match: re.Match[str], today: date) -> date:
     month, day = _MONTH_NUMBERS[match["month"][:3].lower()], parse_number(match["day"])
     if match["year"]:
-        return date(int(match["year"]), month, day)
+        return date(_CENTURY_START_YEAR + parse_number(match["year"]), month, day)
     has_passed = (month, day) < (today.month, today.day)
     return date(today.year + 1 if has_passed else today.year, month, day)
 
@@ -123,22 +124,27 @@ def _create_offset_resolver(day_count: int) -> _DateResolver:
 # The first rule that matches applies, so specific phrases precede vague ones.
 _RULE_SOURCES: tuple[tuple[str, _DateResolver], ...] = (
     (r"(?P<iso_date>\d{4}-\d\d-\d\d)", _resolve_iso_date),
-    (rf"{_WEEKDAY_PREFIX}(?:the )?{_DAY} of {_MONTH}{_YEAR}", _resolve_month_and_day),
+    (
+        rf"{_WEEKDAY_PREFIX}(?:the )?{_DAY}(?:(?<=st|nd|rd|th)| of) {_MONTH}{_YEAR}",
+        _resolve_month_and_day,
+    ),
     (rf"{_WEEKDAY_PREFIX}{_MONTH} (?:the )?{_DAY}{_YEAR}", _resolve_month_and_day),
-    (rf"{_WEEKDAY_PREFIX}(?:the )?{_DAY} {_MONTH}{_YEAR}", _resolve_month_and_day),
+    (rf"(?<!at ){_WEEKDAY_PREFIX}(?:the )?{_DAY} {_MONTH}{_YEAR}", _resolve_month_and_day),
     (rf"(?:the )?(?P<day>{ORDINAL}) (?:of )?(?:this|next|the|every) month", _resolve_day_of_month),
     (
-        rf"(?:{_WEEKDAY_PREFIX}the|{_WEEKDAY_NAME}|on) (?P<day>{ORDINAL}){_DAY_BOUNDARY}",
+        rf"(?:{_WEEKDAY_PREFIX}the|{WEEKDAY_NAME}|on) (?P<day>{ORDINAL}){_DAY_BOUNDARY}",
         _resolve_day_of_month,
     ),
-    (rf"{_INTERVAL} (?:from|on) (?P<origin>now|today|tomorrow|{_WEEKDAY_NAME})", _resolve_interval),
+    (rf"{_INTERVAL} (?:from|on) (?P<origin>now|today|tomorrow|{WEEKDAY_NAME})", _resolve_interval),
     (rf"(?:in|after) {_INTERVAL}(?:'s?)?(?: time)?", _resolve_interval),
     (r"(?:the )?day after tomorrow", _create_offset_resolver(2)),
     (r"tomorrow", _create_offset_resolver(1)),
     (r"(?:later )?today", _create_offset_resolver(0)),
-    (rf"next (?:week,? (?:on )?)?{_WEEKDAY}", _resolve_weekday_of_next_week),
+    (rf"(?<!plan )(?:the )?next (?:week,? (?:on )?)?{_WEEKDAY}", _resolve_weekday_of_next_week),
     (rf"{_WEEKDAY},? (?:of )?next week", _resolve_weekday_of_next_week),
-    (rf"(?:this(?: week)?|every|each) {_WEEKDAY}", _resolve_weekday_from_today),
+    (rf"this (?:week )?{_WEEKDAY}", _resolve_weekday_from_today),
+    (rf"(?:every|each) (?:other )?{_WEEKDAY}{_MORE_WEEKDAYS}", _resolve_weekday_from_today),
+    (rf"(?:on|for) {_WEEKDAY}s{_MORE_WEEKDAYS}", _resolve_weekday_from_today),
     (rf"{_WEEKDAY} (?:of )?this week", _resolve_weekday_from_today),
     (rf"(?<!last )(?:(?:this |the )?(?:up)?coming )?{_WEEKDAY}", _resolve_weekday_after_today),
     (r"(?:this|(?:at|on|over) the) weekend", _resolve_this_weekend),
@@ -148,7 +154,7 @@ _RULE_SOURCES: tuple[tuple[str, _DateResolver], ...] = (
     (r"(?:at )?(?:the )?(?:end|last day) of (?:the|this) month", _resolve_end_of_month),
 )
 _RULES = tuple(
-    (compile_phrase(rf"(?:(?:on|for|by) )?{source}"), resolver)
+    (compile_phrase(rf"(?:(?:on|for|by|first thing(?: on)?|sometime) )?{source}"), resolver)
     for source, resolver in _RULE_SOURCES
 )
 _PERIOD_OF_TODAY = compile_phrase(r"tonight|this (?:morning|afternoon|evening)")

@@ -18,16 +18,14 @@ _PERIOD_WINDOW_START_HOURS = {
     "tonight": 17,
 }
 _ACTIVITY_WINDOW_START_HOURS = {
-    compile_phrase(join_word_list(word_list)): start_hour
-    for word_list, start_hour in (
-        ("breakfast, wake(?: me)? up, get up, alarm, sunrise, before (?:work|school)", 3),
-        ("bed, bedtime, sleep, lights out, wind down", 17),
-        (
-            """dinner, supper, drinks, party, movies?, cinema, concert, pub, netflix, sunset,
-            after (?:work|school)""",
-            12,
-        ),
-    )
+    "breakfast, wake(?: me)? up, get up, alarm, sunrise, before (?:work|school)": 3,
+    "dinner, supper, drinks, party, movies?, cinema, concert, pub, netflix, sunset": 12,
+    "after (?:work|school)": 12,
+    "bed, bedtime, sleep, lights out, wind down": 17,
+}
+_CONTEXT_WINDOW_START_HOURS = {
+    compile_phrase(f"(?<!good ){join_word_list(word_list)}"): start_hour
+    for word_list, start_hour in (_PERIOD_WINDOW_START_HOURS | _ACTIVITY_WINDOW_START_HOURS).items()
 }
 
 DAY_PERIOD = join_alternatives(_PERIOD_WINDOW_START_HOURS)
@@ -38,7 +36,6 @@ _ADVERBIAL_PERIOD = compile_pattern(
     rf"(?:early |late )?|(?<={PLACEHOLDER} )(?:early |late )?|\b(?:later )?(?=tonight))"
     rf"(?P<period>{DAY_PERIOD})\b(?!')"
 )
-_ANY_PERIOD = compile_phrase(rf"(?<!good )(?P<period>{DAY_PERIOD})")
 
 
 def get_period_window_start(period: str) -> int:
@@ -47,13 +44,19 @@ def get_period_window_start(period: str) -> int:
 
 
 def infer_window_start(text: str) -> int:
-    """Return the first minute of the 12-hour window that the words of `text` imply."""
-    if match := _ADVERBIAL_PERIOD.search(text) or _ANY_PERIOD.search(text):
+    """Return the first minute of the 12-hour window that `text` implies.
+
+    An adverbial period decides; otherwise the earliest context word does.
+    """
+    if match := _ADVERBIAL_PERIOD.search(text):
         return get_period_window_start(match["period"])
-    for pattern, start_hour in _ACTIVITY_WINDOW_START_HOURS.items():
-        if pattern.search(text):
-            return start_hour * MINUTES_PER_HOUR
-    return _DEFAULT_WINDOW_START_HOUR * MINUTES_PER_HOUR
+    indexed_start_hours = [
+        (match.start(), start_hour)
+        for pattern, start_hour in _CONTEXT_WINDOW_START_HOURS.items()
+        if (match := pattern.search(text))
+    ]
+    _, start_hour = min(indexed_start_hours, default=(0, _DEFAULT_WINDOW_START_HOUR))
+    return start_hour * MINUTES_PER_HOUR
 
 
 def remove_day_periods(text: str) -> str:

@@ -2,20 +2,14 @@
 
 import datetime
 from dataclasses import dataclass
-from enum import StrEnum
+
+from evenhour.task_category import TaskCategory
 
 MINUTES_PER_HOUR = 60
 MINUTES_PER_DAY = 1440
 MAX_TITLE_LENGTH = 80
 MIN_DURATION_MINUTES = 5
 DEFAULT_DURATION_MINUTES = 30
-
-
-class TaskCategory(StrEnum):
-    FOCUS = "FOCUS"
-    WORK = "WORK"
-    GENERAL = "GENERAL"
-    NON_FOCUS = "NON_FOCUS"
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,11 +1,13 @@
 """Time spans: a task's duration ("for an hour") and its relative start ("in 20 minutes")."""
 
 import re
+from contextlib import suppress
 from datetime import datetime, timedelta
 
 from evenhour.voice.parser.draft import MINUTES_PER_DAY, MINUTES_PER_HOUR
 from evenhour.voice.parser.number_words import CARDINAL, parse_number
 from evenhour.voice.parser.patterns import (
+    FUNCTION_WORD,
     Extraction,
     compile_pattern,
     compile_phrase,
@@ -27,25 +29,29 @@ _IDIOM_MINUTES = {
 _IDIOM = "|".join(pattern.pattern for pattern in _IDIOM_MINUTES)
 _MINUTE_UNIT = r"[ -]?min(?:ute)?s?"
 _HOURS = (
-    rf"(?P<hours>\d{{1,2}}\.\d{{1,2}}|{CARDINAL}|an|(?<=the next )(?=hour))"
+    rf"(?P<hours>\d{{1,2}}\.\d{{1,2}}|{CARDINAL}|an?|(?<=the next )(?=hour))"
     r"(?P<leading_half>[ -]and[ -]a[ -]half| 1/2|½)?[ -]?(?:hours?|hrs?|(?<=\d)h)"
     r"(?:(?P<trailing_half> and a half)|(?P<trailing_quarter> and a quarter)"
     rf"|(?:,| and)? ?(?P<extra_minutes>{CARDINAL})(?:{_MINUTE_UNIT}|(?=[.,]|$| at )))?"
 )
-_MINUTES = rf"(?P<minutes>\d{{1,4}}|{CARDINAL}){_MINUTE_UNIT}"
+_MINUTES = (
+    rf"(?P<one_hundred>(?:a|one) hundred (?:and )?)?(?P<minutes>\d{{1,4}}|{CARDINAL}){_MINUTE_UNIT}"
+)
 _SPAN = rf"(?:(?P<idiom>{_IDIOM})|{_HOURS}|{_MINUTES})"
 _APPROXIMATION = r"(?:(?:about|around|roughly|approximately|like|maybe|at least|just|another) )?"
 
 _RELATIVE_STARTS = (
     compile_phrase(rf"(?:in |for )?{_APPROXIMATION}{_SPAN} from now"),
     compile_phrase(rf"(?:in|after) {_APPROXIMATION}{_SPAN}(?:'s?)?(?: time| or so)?"),
+    compile_phrase(rf"(?:(?<=reminder )|(?<=alarm ))for {_SPAN}"),
 )
 _IMMEDIATE_START = compile_phrase(
     r"(?:right|starting|from) now|right away|(?<!for )now(?=\.?$| for)"
 )
 
 _DURATION_PREFIX = (
-    r"(?:for(?: the next)?|lasting(?: for)?|(?:(?:that|which) )?(?:lasts?|takes?)|spend"
+    r"(?:for(?: the next)?|lasting(?: for)?|spend"
+    r"|(?:(?:that|which|it|it'll) )?(?:(?:should|will) )?(?:lasts?|takes?)(?: me| for)?"
     r"|duration(?: of| is)?)"
 )
 _DURATION_SUFFIX = r"(?:[ -]long| or so)?(?: of| on(?! the \d))?"
@@ -54,6 +60,10 @@ _OFFSET_SUFFIX = (
     rf" (?:past|before|early|earlier|late|ago|ahead|prior|in advance|(?:to|after) {CARDINAL})\b"
 )
 _DURATIONS = (
+    # The article of "take a 15-minute break" belongs to the title.
+    compile_phrase(
+        rf"(?:(?<=\ba )|(?<=\ban )){_SPAN}(?<!s)(?:[ -]long)?(?= (?!{FUNCTION_WORD} )[a-z])"
+    ),
     compile_phrase(rf"{_DURATION_PREFIX} {_APPROXIMATION}{_SPAN}{_DURATION_SUFFIX}"),
     compile_phrase(rf"(?:an? )?{_APPROXIMATION}{_SPAN}(?!{_OFFSET_SUFFIX}){_DURATION_SUFFIX}"),
 )
@@ -65,7 +75,7 @@ def extract_relative_start(text: str, reference_time: datetime) -> Extraction[da
     for pattern in _RELATIVE_STARTS:
         if match := pattern.search(text):
             offset = timedelta(minutes=_parse_span_minutes(match))
-            if offset <= datetime.max - reference_time.replace(tzinfo=None):
+            with suppress(OverflowError):
                 return Extraction(reference_time + offset, replace_match(match))
     if match := _IMMEDIATE_START.search(text):
         return Extraction(reference_time, replace_match(match))
@@ -85,7 +95,7 @@ def _parse_span_minutes(match: re.Match[str]) -> int:
     if idiom := match["idiom"]:
         return next(value for pattern, value in _IDIOM_MINUTES.items() if pattern.fullmatch(idiom))
     if match["minutes"]:
-        return parse_number(match["minutes"])
+        return parse_number(match["minutes"]) + (100 if match["one_hundred"] else 0)
 
     hours_phrase = match["hours"] or "1"
     hours = float(hours_phrase) if "." in hours_phrase else parse_number(hours_phrase)

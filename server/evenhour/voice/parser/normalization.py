@@ -18,8 +18,10 @@ _SUBSTITUTIONS = tuple(
         ("\u2014|\u2026|\\.{3}", ", "),
         # Non-speech annotations, such as "[BLANK_AUDIO]" and "(silence)".
         (r"\[[^\[\]]{0,40}\]|\((?:silence|music|noise|inaudible|\w{1,20}(?:ing|s))\)|♪", " "),
-        (r"\b(?:u+m+|u+h+|erm|hm+)\b(?!-),?", " "),
+        (r"(?:, )?\b(?:u+m+|u+h+|erm|hm+)\b(?!-),?", " "),
         (r"(?u:\s)+", " "),
+        # The final period of "p.m." also ends the sentence when a capitalized word follows.
+        (r"(?<![a-z])([ap])\. ?m\.(?= (?-i:[A-Z]))(?! \w{3,6}day)", r"\1m."),
         (r"(?<![a-z])([ap])\. ?m\b\.?", r"\1m"),
         (r"(?<=\d )([ap]) m\b", r"\1m"),
         (r"""(?<![a-z])o['" ]{0,2}clock\b""", "o'clock"),

@@ -15,6 +15,11 @@ ValueT = TypeVar("ValueT")
 # Normalization removes control characters, so a transcript cannot contain it.
 PLACEHOLDER = "\x00"
 
+FUNCTION_WORD = (
+    r"(?:a|the|my|i|at|on|in|to|for|from|by|of|with|and|or|then|around|between|before|after"
+    r"|starting|please)"
+)
+
 # A phrase never starts or ends inside "5-a-side", "$7.30", "1,200" or "Monday's".
 _PHRASE_START = r"(?<!(?u:\w))(?<![$£€#/'])(?<!\d[:.,])(?<![a-z]-)"
 _PHRASE_END = r"(?!(?u:\w)|%|['-][a-z]|[:.,/]\d)"
@@ -48,9 +53,6 @@ def join_word_list(word_list: str) -> str:
     return join_alternatives(re.split(r",\s+", word_list))
 
 
-def replace_span(text: str, start_index: int, end_index: int) -> str:
-    return f"{text[:start_index]}{PLACEHOLDER}{text[end_index:]}"
-
-
 def replace_match(match: re.Match[str]) -> str:
-    return replace_span(match.string, match.start(), match.end())
+    """Return the searched text with `match` replaced by `PLACEHOLDER`."""
+    return f"{match.string[: match.start()]}{PLACEHOLDER}{match.string[match.end() :]}"

@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
-from evenhour.voice.parser.categories import classify_title
+from evenhour.voice.parser.categories import classify_title, extract_stated_category
+from evenhour.voice.parser.corrections import apply_corrections
 from evenhour.voice.parser.dates import extract_date
 from evenhour.voice.parser.day_periods import infer_window_start, remove_day_periods
 from evenhour.voice.parser.draft import (
@@ -36,11 +37,12 @@ def parse_task_draft(transcript: str, reference_time: datetime) -> TaskDraft:
 
     `reference_time` is the speaker's local time; relative times and dates resolve against it.
     """
-    timing = _extract_timing(normalize_transcript(transcript), reference_time)
-    title = build_title(remove_day_periods(timing.remaining_text))
+    timing = _extract_timing(apply_corrections(normalize_transcript(transcript)), reference_time)
+    stated_category = extract_stated_category(remove_day_periods(timing.remaining_text))
+    title = build_title(stated_category.remaining_text)
     return TaskDraft(
         title=title,
-        category=classify_title(title),
+        category=stated_category.value or classify_title(title),
         date=timing.value.date,
         start_minute=timing.value.start_minute,
         duration_minutes=_choose_duration_minutes(timing.value),
@@ -49,9 +51,9 @@ def parse_task_draft(transcript: str, reference_time: datetime) -> TaskDraft:
 
 def _extract_timing(text: str, reference_time: datetime) -> Extraction[_Timing]:
     """Extract phrases with a unit or a month first, so that their numbers are not read as hours."""
-    relative_start = extract_relative_start(text, reference_time)
-    spoken_date = extract_date(relative_start.remaining_text, reference_time.date())
-    duration = extract_duration_minutes(spoken_date.remaining_text)
+    spoken_date = extract_date(text, reference_time.date())
+    relative_start = extract_relative_start(spoken_date.remaining_text, reference_time)
+    duration = extract_duration_minutes(relative_start.remaining_text)
     window_start = infer_window_start(duration.remaining_text)
 
     time_range = extract_time_range(duration.remaining_text, window_start)

@@ -14,6 +14,7 @@ from evenhour.voice.parser.patterns import (
 from evenhour.voice.parser.title_numbers import (
     LABELLED_NUMBER,
     starts_with_counted_noun,
+    starts_with_proper_name,
     starts_with_street_name,
 )
 
@@ -24,15 +25,20 @@ _PREPOSITION = (
 # The first two alternatives consume numbers that cannot be a start time.
 _CANDIDATE = compile_phrase(
     rf"{LABELLED_NUMBER}|(?:until|till?|(?:end|finish)(?:s|es|ing)? at) {CLOCK_TIME}"
-    rf"|(?:(?:(?:in|at|for|on|of|is) (?:the )?|^|(?<=[.,:] ))(?P<period>{DAY_PERIOD}),? )?"
+    rf"|(?:(?:(?:in|at|for|on|of|is) (?:the )?|^|(?<=[.,:{PLACEHOLDER}] ))"
+    rf"(?P<period>{DAY_PERIOD}),? )?"
     rf"(?:(?P<preposition>{_PREPOSITION}) )?(?P<time>{CLOCK_TIME})"
 )
 _TIME_PREPOSITION = compile_pattern(r"at\b|@|.*around|starting|time")
+_PREPOSITIONAL_VERB_PREFIX = compile_pattern(r"\b(?:look|looking|aim|priced) $")
 _PARTY_SIZE_PREFIX = compile_pattern(
-    r"\b(?:table|reservation|booking|tickets?|seats?|room|breakfast|lunch|dinner|cook) $"
+    r"\b(?:table|reservation|booking|tickets?|seats?|room|cook"
+    r"|(?<!schedule )(?:breakfast|lunch|dinner)) $"
 )
 _TEMPORAL_PREFIX = compile_pattern(rf"(?:^|(?:{PLACEHOLDER}|\b{DAY_PERIOD}),? )$")
-_CLAUSE_END = compile_pattern(rf"$|[.,!?]| (?:{PLACEHOLDER}|(?:please|with|to|and|in the)\b)")
+_CLAUSE_END = compile_pattern(
+    rf"$|[.,!?]| (?:{PLACEHOLDER}|(?:please|with|to|and|for|until|till?|in the)\b)"
+)
 _PLACEHOLDER_AND_PERIOD = compile_pattern(rf" {PLACEHOLDER} {DAY_PERIOD}\b")
 
 
@@ -71,15 +77,21 @@ def _has_time_preposition(match: re.Match[str]) -> bool:
 def _is_clock_time_in_context(match: re.Match[str], clock_time: ClockTime) -> bool:
     if clock_time.confidence is Confidence.HIGH or ":" in match["time"]:
         return True
-    preceding_text, following_text = match.string[: match.start()], match.string[match.end() :]
+    following_text = match.string[match.end() :]
     if starts_with_counted_noun(following_text) or starts_with_street_name(following_text):
         return False
-    if clock_time.confidence is Confidence.MEDIUM or _has_time_preposition(match):
-        return True
+    return clock_time.confidence is Confidence.MEDIUM or _is_bare_number_an_hour(match)
+
+
+def _is_bare_number_an_hour(match: re.Match[str]) -> bool:
+    preceding_text, following_text = match.string[: match.start()], match.string[match.end() :]
     if match["period"] or _PLACEHOLDER_AND_PERIOD.match(following_text):
         return True
+    if _has_time_preposition(match):
+        is_name = starts_with_proper_name(match.string[match.start("time") :])
+        return not is_name and not _PREPOSITIONAL_VERB_PREFIX.search(preceding_text)
     if not _CLAUSE_END.match(following_text):
         return False
     if (match["preposition"] or "").lower() == "for":
-        return _PARTY_SIZE_PREFIX.search(preceding_text) is None
+        return not _PARTY_SIZE_PREFIX.search(preceding_text)
     return bool(match["preposition"] or _TEMPORAL_PREFIX.search(preceding_text))

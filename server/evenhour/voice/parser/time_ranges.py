@@ -18,11 +18,13 @@ from evenhour.voice.parser.patterns import (
 )
 from evenhour.voice.parser.title_numbers import LABELLED_NUMBER, starts_with_counted_noun
 
+# A hyphen before a word does not separate two times: "two-fifteen", "7-Eleven".
+_DASH = r" ?- ?(?=\d|noon|midnight)"
 # The first alternative consumes ranges of pages or chapters.
 _RANGE = compile_phrase(
     rf"{LABELLED_NUMBER}"
     r"|(?:(?P<preposition>from|at|for|(?P<between>between)) (?:about |around )?)?"
-    rf"(?P<start>{CLOCK_TIME})(?: (?:to|until|'?till?|through|(?(between)and|thru)) | ?- ?)"
+    rf"(?P<start>{CLOCK_TIME})(?: (?:to|until|'?till?|through|(?(between)and|thru)) |{_DASH})"
     rf"(?:about |around )?(?P<end>{CLOCK_TIME})"
 )
 _END_TIME = compile_phrase(
@@ -34,6 +36,7 @@ _MINUTES_TO_HOUR = compile_pattern(
     r"|at (?:five|ten) to |at 5 to (?![67])|at 10 to (?!1[12]|noon)"
     r"|(?:for )?(?:five to (?!six|seven|eight)|ten to (?!eleven|twelve|noon))"
 )
+_PHONE_NUMBER = compile_pattern(r"[1-9]\d\d-\d{4}")
 
 
 @dataclass(frozen=True, slots=True)
@@ -68,7 +71,7 @@ def _is_time_range_in_context(match: re.Match[str]) -> bool:
     is_single_time = parse_clock_time(match.string[match.start("start") : match.end()]) is not None
     if is_single_time and _MINUTES_TO_HOUR.match(match[0]):
         return False
-    return not starts_with_counted_noun(following_text)
+    return not _PHONE_NUMBER.fullmatch(match[0]) and not starts_with_counted_noun(following_text)
 
 
 def _count_minutes_until(end: ClockTime, start_minute: int) -> int:

@@ -11,69 +11,85 @@ from evenhour.voice.parser.command_phrases import (
 from evenhour.voice.parser.draft import MAX_TITLE_LENGTH
 from evenhour.voice.parser.patterns import PLACEHOLDER, compile_pattern
 
-_PUNCTUATION = ' ,.;:!?-"'
+_PUNCTUATION = " ,.;:!?-"
 _SENTENCE_END = compile_pattern(
     r"(?<!\bdr)(?<!\bmr)(?<!\bms)(?<!\bmrs)(?<!\bst)(?<!\bprof)(?<!\bvs)(?<!\b[a-z])\. |[!?;] "
 )
 _EXPLICIT_TITLE = compile_pattern(
-    r"\b(?:(?:task|event|reminder|entry|it|it's|is|be|one),? (?:called|named)|(?:en)?titled"
-    r"|(?:call|name|title|label) (?:it|this(?: event| task)?|the (?:event|task))(?! off\b)"
-    r"|title(?: is| will be| should be|:)|(?:with|under) the (?:title|name))"
+    rf"(?:(?:\b(?:task|event|reminder|entry|it|it's|be)|{PLACEHOLDER}),? (?:called|named|labell?ed)"
+    r"|\b(?:call|name|title|label) (?:it|this(?: event| task)?|the (?:event|task))(?! off\b)"
+    r"|\b(?:en)?titled|\b(?:title|the name)(?: is| (?:will|would|should|can) be|:)"
+    r"|\b(?:with|under) the (?:title|name))"
     rf"(?: as)?,? (?P<title>[^{PLACEHOLDER}]+)"
 )
-_TITLE_CLAUSE_END = compile_pattern(r",? and (?:it|it's|its|the|put|set|make|start|is)\b")
-# Words that only connected a segment to an extracted phrase: "the exam [is on] Friday".
+_TITLE_CLAUSE_END = compile_pattern(r",? and (?:it|it's|the time|is|(?:put|set|make|start) it)\b")
+# Words that only connect a segment to the extracted phrase after it: "the exam [is] on Friday".
 _DANGLING_SUFFIX = compile_pattern(
-    r"(?:,? (?:and|that|which|it|is|it's|will be|starts?|starting|begins?|scheduled|at|for|from)"
-    r"(?= |$)){1,4}$"
+    r"(?:,? (?:and|but|that|which))?"
+    r"(?:,?(?: it| the event| the time)?"
+    r" (?:is|it's|(?:will|should) be|(?:start|begin)(?:s|ning|ing)?|scheduled)"
+    r"|(?<= and) (?:put|set|make|start) it)?"
+    r"(?: (?:at|for|from))?$"
 )
-_LEADING_CONNECTOR = compile_pattern(r"(?:(?:to|for|about|of|that|an?|the|my|some) )?")
+_ARTICLE_BEFORE_PLACEHOLDER = compile_pattern(rf"\ban? {PLACEHOLDER} (?=(?P<vowel>[aeiou])?)")
+_LEADING_CONNECTOR = compile_pattern(r"(?:to|for|about|of|as|that|an?|the|my|some) ")
 
 
 def build_title(text: str) -> str:
     """Return a capitalized title of at most `MAX_TITLE_LENGTH` code points, or ""."""
-    sentences = _SENTENCE_END.split(remove_calendar_references(text))
-    title = _find_explicit_title(sentences) or ", ".join(
-        description for sentence in sentences if (description := _describe_task(sentence))
-    )
-    return _truncate_title(_capitalize_title(title))
+    sentences = _SENTENCE_END.split(remove_calendar_references(_join_articles(text)))
+    descriptions = (_capitalize_sentence(_describe_task(sentence)) for sentence in sentences)
+    explicit_title = _capitalize_sentence(_find_explicit_title(sentences))
+    return _truncate_title(explicit_title or ". ".join(filter(None, descriptions)))
+
+
+def _join_articles(text: str) -> str:
+    """Correct the article after an extraction: "take a [two-hour] exam" becomes "take an exam"."""
+    return _ARTICLE_BEFORE_PLACEHOLDER.sub(lambda match: "an " if match["vowel"] else "a ", text)
 
 
 def _find_explicit_title(sentences: list[str]) -> str:
     for sentence in sentences:
         if match := _EXPLICIT_TITLE.search(sentence):
-            return _trim_segment(_TITLE_CLAUSE_END.split(match["title"])[0])
+            title = _TITLE_CLAUSE_END.split(match["title"])[0]
+            return _trim_segment(_strip_dangling_suffix(title))
     return ""
 
 
 def _describe_task(sentence: str) -> str:
     """Join the descriptive segments of `sentence`, without the command that precedes them."""
-    segments: list[str] = []
-    for raw_segment in sentence.split(PLACEHOLDER):
-        segment = raw_segment.strip(_PUNCTUATION)
-        segment = _trim_segment(segment if segments else _strip_introduction(segment))
+    *inner_segments, last_segment = sentence.split(PLACEHOLDER)
+    description = ""
+    for raw_segment in (*map(_strip_dangling_suffix, inner_segments), last_segment):
+        segment = _trim_segment(raw_segment)
+        if not description:
+            segment = _strip_introduction(segment)
         if not is_filler(segment):
-            segments.append(segment)
-    return " ".join(segments)
+            separator = ", " if raw_segment.startswith(",") else " "
+            description = f"{description}{separator}{segment}" if description else segment
+    return description
 
 
 def _strip_introduction(segment: str) -> str:
-    """Strip alternating commands and connectors: "[remind me] [that] [I have] [a] class"."""
-    while True:
-        stripped = _LEADING_CONNECTOR.sub("", strip_leading_commands(segment), count=1)
-        if stripped == segment:
-            return segment
-        segment = stripped
+    """Strip alternating commands and connectors: "[remind me that] [I have] [a] class"."""
+    segment = strip_leading_commands(segment)
+    while connector := _LEADING_CONNECTOR.match(segment):
+        segment = strip_leading_commands(segment[connector.end() :])
+    return segment.lstrip(_PUNCTUATION)
+
+
+def _strip_dangling_suffix(segment: str) -> str:
+    return _DANGLING_SUFFIX.sub("", segment.rstrip(_PUNCTUATION))
 
 
 def _trim_segment(segment: str) -> str:
-    segment = strip_trailing_commands(segment.strip(_PUNCTUATION))
-    return _DANGLING_SUFFIX.sub("", segment).replace('"', "").strip(_PUNCTUATION)
+    words = " ".join(segment.replace('"', "").split())
+    return strip_trailing_commands(words.strip(_PUNCTUATION)).strip(_PUNCTUATION)
 
 
-def _capitalize_title(title: str) -> str:
+def _capitalize_sentence(sentence: str) -> str:
     """Uppercase the first letter, except in a mixed-case name such as "iPhone"."""
-    return title if re.match(r"[a-z][A-Z]", title) else title[:1].upper() + title[1:]
+    return sentence if re.match(r"[a-z][A-Z]", sentence) else sentence[:1].upper() + sentence[1:]
 
 
 def _truncate_title(title: str) -> str:

@@ -1,0 +1,19 @@
+"""Self-corrections, such as "at 3, no wait, make it 4" and "on Monday, sorry, Tuesday"."""
+
+from evenhour.voice.parser.clock_times import CLOCK_TIME
+from evenhour.voice.parser.dates import WEEKDAY_NAME
+from evenhour.voice.parser.patterns import compile_phrase, join_word_list
+
+_CORRECTION_WORD = join_word_list("no, wait, sorry, actually, i mean, or rather, make (?:it|that)")
+_CORRECTION = rf"(?:[,.]? {_CORRECTION_WORD}){{1,4}}[,.]? (?:at |on )?"
+_CORRECTED_PHRASES = tuple(
+    compile_phrase(rf"{phrase}{_CORRECTION}(?P<replacement>{phrase})")
+    for phrase in (CLOCK_TIME, rf"(?:(?:this |next )?{WEEKDAY_NAME}|today|tomorrow)")
+)
+
+
+def apply_corrections(text: str) -> str:
+    """Replace each corrected time or day in `text` with its correction."""
+    for pattern in _CORRECTED_PHRASES:
+        text = pattern.sub(r"\g<replacement>", text)
+    return text
