@@ -39,7 +39,8 @@ _ENTRY_COMMAND = (
     r"|(?:block|set aside|reserve|schedule|make|find|add)(?: out| off| me)?(?: some| a)? time"
 )
 _SCHEDULING_VERB = (
-    r"(?:schedule|add|pencil(?: me)? in|put in(?= an? )|(?:put|note|mark)(?: me)? down|slot in|set aside"
+    r"(?:schedule|add|pencil(?: me)? in|put in(?= an? )|(?:put|note|mark)(?: me)? down"
+    r"|slot in|set aside"
     r"|block(?: out| off|(?! party))|mark my calendar|(?:set(?: up)?|book|put(?: in)?)(?=$)"
     # These verbs are commands only before a calendar entry: "book a table" is a task.
     r"|(?:set(?: up)?|book|create|plan|arrange|organi[sz]e|make|put(?: in)?)"
