@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Rewrites react-native-paper imports to subpaths, so that unused components are not bundled.
+  plugins: ['react-native-paper/babel'],
+};

@@ -8,6 +8,7 @@ import type { StoredValue } from './Database/storeTypes';
 import { createFocusStores, type FocusStores } from './Focus/createFocusStores';
 import { createInsightsStores, type InsightsStores } from './Insights/createInsightsStores';
 import { createLauncherStores, type LauncherStores } from './Launcher/createLauncherStores';
+import { createOnboardingStore, type OnboardingStore } from './onboardingStore';
 import { createPermissionStore, type PermissionStore } from './permissionStore';
 import { createPlannerStores, type PlannerStores } from './Planner/createPlannerStores';
 import { createSocialStores, type SocialStores } from './Social/createSocialStores';
@@ -24,6 +25,7 @@ export interface AppStores
     BackupStores {
   database: Database;
   clock: ClockStore;
+  onboarding: OnboardingStore;
   permissions: PermissionStore;
   theme: StoredValue<ThemePreference>;
 }
@@ -36,6 +38,7 @@ export function createAppStores(services: AppServices): AppStores {
   return {
     database,
     clock,
+    onboarding: createOnboardingStore(database),
     permissions: createPermissionStore(services, database),
     theme: createThemeStore(database),
     ...createLauncherStores(dependencies),
