@@ -1,6 +1,19 @@
 import type { Unsubscribe } from '@Services/unsubscribe';
 import type { AppRuntime } from '@Subscribers/AppRuntime';
+import { createSerialTask } from '@Subscribers/createSerialTask';
 
-export function startFocusSubscribers(_runtime: AppRuntime): Unsubscribe[] {
-  return [];
+import { startCountdownSubscriber } from './startCountdownSubscriber';
+
+export function startFocusSubscribers(runtime: AppRuntime): Unsubscribe[] {
+  const { services, stores } = runtime;
+  const reconcile = createSerialTask('Focus reconciliation', stores.focus.reconcile);
+  void reconcile();
+
+  return [
+    services.blockEnforcer.onTimerAlarm(reconcile),
+    services.clock.onChange(reconcile),
+    services.lifecycle.onResume(reconcile),
+    services.backgroundTask.onRun(reconcile),
+    ...startCountdownSubscriber(runtime),
+  ];
 }
