@@ -1,7 +1,17 @@
+import type { StoredList } from '@Stores/Database/storeTypes';
 import type { StoreDependencies } from '@Stores/storeDependencies';
 
-export type PlannerStores = Record<never, never>;
+import { createTaskDraftStore, type TaskDraft } from './taskDraftStore';
+import { createTaskStore, type TaskStore } from './taskStore';
 
-export function createPlannerStores(_dependencies: StoreDependencies): PlannerStores {
-  return {};
+export interface PlannerStores {
+  tasks: TaskStore;
+  taskDrafts: StoredList<TaskDraft>;
+}
+
+export function createPlannerStores(dependencies: StoreDependencies): PlannerStores {
+  return {
+    tasks: createTaskStore(dependencies),
+    taskDrafts: createTaskDraftStore(dependencies.database),
+  };
 }

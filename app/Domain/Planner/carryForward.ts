@@ -1,0 +1,125 @@
+import type { IsoDate } from '@Domain/Time/types';
+
+import { mergeDates } from './dateIndex';
+import { DayOccupancy } from './freeTime';
+import { findTask, isTask, listTasksOnDate, type Plan } from './plan';
+import { createTaskWrite, type EntryWrite, type PlanChange, previewChange } from './planChange';
+import { compareByStart, type Task } from './task';
+import { updateTask } from './taskChanges';
+
+const COPY_ID_SUFFIX = '.carried';
+
+function listUnfinishedTasks(plan: Plan, date: IsoDate): Task[] {
+  return plan
+    .readEntries(date)
+    .filter(isTask)
+    .filter((task) => task.status === 'planned' && task.seriesId === null)
+    .sort(compareByStart);
+}
+
+function carryTasks(plan: Plan, dates: IsoDate[], today: IsoDate, nowMs: number): EntryWrite[] {
+  const originals = dates
+    .flatMap((date) => listUnfinishedTasks(plan, date))
+    .filter((task) => task.carriedFromDate === null && task.carriedToDate === null);
+  if (originals.length === 0) {
+    return [];
+  }
+  const occupancy = new DayOccupancy(listTasksOnDate(plan, today));
+  return originals.flatMap((original) => {
+    const copy: Task = {
+      ...original,
+      id: original.id + COPY_ID_SUFFIX,
+      date: today,
+      startMinute: occupancy.findFreeStartMinute(original),
+      blockProfileId: null,
+      carriedFromDate: original.date,
+      isUneditedCopy: true,
+      updatedAt: nowMs,
+    };
+    occupancy.occupy(copy);
+    return [
+      createTaskWrite(copy),
+      createTaskWrite({ ...original, status: 'skipped', carriedToDate: today, updatedAt: nowMs }),
+    ];
+  });
+}
+
+/** Returns the writes that remove an unedited copy and plan its original again. */
+function revertCarry(plan: Plan, copy: Task, nowMs: number): EntryWrite[] {
+  if (!copy.isUneditedCopy || copy.carriedFromDate === null) {
+    return [];
+  }
+  const original = findTask(plan, copy.id.slice(0, -COPY_ID_SUFFIX.length), copy.carriedFromDate);
+  if (original?.status !== 'skipped') {
+    return [];
+  }
+  return [
+    { date: copy.date, id: copy.id, entry: null },
+    createTaskWrite({ ...original, status: 'planned', carriedToDate: null, updatedAt: nowMs }),
+  ];
+}
+
+/**
+ * Returns the change that carries each unfinished task of an earlier date to `today`, or null when
+ * there is nothing to do. An unedited copy after `today` was made while the clock was ahead, and
+ * is reverted first.
+ */
+export function carryForwardTasks(plan: Plan, today: IsoDate, nowMs: number): PlanChange | null {
+  const { rolloverDate, pendingDates, leftOverDates } = plan.dateIndex;
+  if (rolloverDate === today && pendingDates.every((date) => date >= today)) {
+    return null;
+  }
+  const hasClockMovedBack = rolloverDate !== null && today < rolloverDate;
+  const reverts = (hasClockMovedBack ? pendingDates.filter((date) => date > today) : [])
+    .flatMap((date) => listUnfinishedTasks(plan, date))
+    .flatMap((task) => revertCarry(plan, task, nowMs));
+  const revertedPlan = previewChange(plan, { writes: reverts });
+
+  const pastDates = revertedPlan.dateIndex.pendingDates.filter((date) => date < today);
+  const carries = carryTasks(revertedPlan, pastDates, today, nowMs);
+  const carriedPlan = previewChange(revertedPlan, { writes: carries });
+
+  const processedDates = new Set(pastDates);
+  return {
+    writes: [...reverts, ...carries],
+    dateIndex: {
+      rolloverDate: today,
+      pendingDates: carriedPlan.dateIndex.pendingDates.filter((date) => date >= today),
+      leftOverDates: mergeDates(
+        leftOverDates.filter((date) => date < today && !processedDates.has(date)),
+        pastDates.filter((date) => listUnfinishedTasks(carriedPlan, date).length > 0),
+      ),
+    },
+  };
+}
+
+/** Returns the copy of a carried task, or null if it has since been moved or deleted. */
+export function findCarriedCopy(plan: Plan, original: Task): Task | null {
+  return original.carriedToDate === null
+    ? null
+    : findTask(plan, original.id + COPY_ID_SUFFIX, original.carriedToDate);
+}
+
+/** Returns the tasks before `today` that are still planned and do not repeat, oldest first. */
+export function listLeftOverTasks(plan: Plan, today: IsoDate): Task[] {
+  return mergeDates(plan.dateIndex.leftOverDates, plan.dateIndex.pendingDates)
+    .filter((date) => date < today)
+    .flatMap((date) => listUnfinishedTasks(plan, date));
+}
+
+/** Moves `tasks` to `date`, each to a free time by the rule of carry-forward. */
+export function moveTasksToDate(
+  plan: Plan,
+  tasks: readonly Task[],
+  date: IsoDate,
+  nowMs: number,
+): PlanChange {
+  const occupancy = new DayOccupancy(listTasksOnDate(plan, date));
+  return {
+    writes: tasks.flatMap((task) => {
+      const startMinute = occupancy.findFreeStartMinute(task);
+      occupancy.occupy({ startMinute, durationMinutes: task.durationMinutes });
+      return updateTask(task, { date, startMinute }, nowMs).writes;
+    }),
+  };
+}
