@@ -1,3 +1,4 @@
+import type { ShortFormSurface } from '@Domain/Blocker/blockPolicy';
 import type { InstalledApp } from '@Domain/Launcher/installedApp';
 
 export const WORK_PROFILE_SERIAL = 10;
@@ -60,3 +61,16 @@ export const PLACEHOLDER_APPS: readonly InstalledApp[] = [
   ...USER_APP_LABELS.map((label) => createInstalledApp(label)),
   createInstalledApp('Calendar', { isWorkProfile: true }),
 ];
+
+export const EXEMPT_PACKAGE_NAMES = [
+  'app.evenhour.launcher',
+  getPackageName('Phone'),
+  getPackageName('Settings'),
+];
+
+/** The short-form surface of each placeholder app that has one, by package name. */
+export const SHORT_FORM_SURFACES_BY_PACKAGE: Record<string, ShortFormSurface | undefined> = {
+  [getPackageName('Video')]: 'videoShorts',
+  [getPackageName('Feed')]: 'reels',
+  [getPackageName('Clips')]: 'any',
+};
