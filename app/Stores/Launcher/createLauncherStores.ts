@@ -1,7 +1,48 @@
+import { type ScratchNote, scratchNoteSchema } from '@Domain/Launcher/widget';
+import type { WallpaperColors } from '@Services/Wallpaper/WallpaperService';
+import type { StoredValue } from '@Stores/Database/storeTypes';
 import type { StoreDependencies } from '@Stores/storeDependencies';
+import * as v from 'valibot';
 
-export type LauncherStores = Record<never, never>;
+import { createInstalledAppStore, type InstalledAppStore } from './installedAppStore';
+import { createLauncherPrefsStore, type LauncherPrefsStore } from './launcherPrefsStore';
+import { createWidgetStore, type WidgetStore } from './widgetStore';
 
-export function createLauncherStores(_dependencies: StoreDependencies): LauncherStores {
-  return {};
+const wallpaperColorsSchema = v.nullable(
+  v.object({
+    colors: v.array(v.pipe(v.string(), v.hexColor())),
+    supportsDarkText: v.nullable(v.boolean()),
+  }),
+);
+
+export interface LauncherStores {
+  installedApps: InstalledAppStore;
+  launcherPrefs: LauncherPrefsStore;
+  widgets: WidgetStore;
+  scratchNote: StoredValue<ScratchNote>;
+  /** Stored, so that Home's first frame already has the right text colour. */
+  wallpaperColors: StoredValue<WallpaperColors | null>;
+}
+
+export function createLauncherStores(dependencies: StoreDependencies): LauncherStores {
+  const { database } = dependencies;
+  const launcherPrefs = createLauncherPrefsStore(database);
+
+  return {
+    launcherPrefs,
+    installedApps: createInstalledAppStore(dependencies, launcherPrefs),
+    widgets: createWidgetStore(dependencies),
+    scratchNote: database.openValue({
+      key: 'scratchNote',
+      schema: scratchNoteSchema,
+      defaultValue: { text: '', updatedAtEpochMs: null },
+      backupScope: 'always',
+    }),
+    wallpaperColors: database.openValue({
+      key: 'wallpaperColors',
+      schema: wallpaperColorsSchema,
+      defaultValue: null,
+      backupScope: 'never',
+    }),
+  };
 }
