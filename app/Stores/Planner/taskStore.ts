@@ -31,8 +31,8 @@ export interface TaskStore extends ReadonlyStore<Plan> {
    * applies the Strict Mode guard first.
    */
   apply(change: PlanChange): void;
-  /** Carries unfinished tasks to the current date. Idempotent. */
-  rollOver(): void;
+  /** Carries unfinished tasks to `today`, which defaults to the clock's date. Idempotent. */
+  rollOver(today?: IsoDate): void;
 }
 
 interface ExpandedDate {
@@ -72,8 +72,7 @@ export function createTaskStore({ services, database, clock }: StoreDependencies
     publishPlan();
   }
 
-  function rollOver(): void {
-    const today = clock.getState().date;
+  function rollOver(today = clock.getState().date): void {
     const plan = repository.readPlan();
     const { rolloverDate } = plan.dateIndex;
     // The index lacks dates before the last rollover, and all dates if it was unreadable.

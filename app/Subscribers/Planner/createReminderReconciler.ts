@@ -1,0 +1,83 @@
+import { CATEGORY_LABELS } from '@Domain/Planner/category';
+import {
+  listTasksToRemind,
+  MAX_SCHEDULED_REMINDERS,
+  type TaskWithReminder,
+} from '@Domain/Planner/reminders';
+import { getEndMinute } from '@Domain/Planner/task';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@Domain/Time/units';
+import type { Reminder } from '@Services/Notifications/NotificationService';
+import type { AppRuntime } from '@Subscribers/AppRuntime';
+import { createTimeFormatter } from '@Utils/createTimeFormatter';
+
+/** `taskId` and `taskDate` are part of the id, so they need no comparison. */
+function isSameReminder(first: Reminder, second: Reminder | undefined): boolean {
+  return (
+    first.triggerEpochMs === second?.triggerEpochMs &&
+    first.isExact === second.isExact &&
+    first.title === second.title &&
+    first.body === second.body
+  );
+}
+
+function listExpectedReminders({ services, stores }: AppRuntime): Reminder[] {
+  const clockState = stores.clock.getState();
+  const formatter = createTimeFormatter(clockState);
+  const isExact = stores.permissions.getState().states?.exactAlarms === 'granted';
+
+  const createReminder = (task: TaskWithReminder): Reminder => {
+    const { id, date, startMinute, reminderOffsetMinutes } = task;
+    const day = reminderOffsetMinutes === MINUTES_PER_DAY ? 'Tomorrow, ' : '';
+    const times = formatter.formatTimeRange(startMinute, getEndMinute(task));
+    return {
+      id: `${date}/${id}`,
+      triggerEpochMs:
+        services.clock.toEpochMs(date, startMinute) - reminderOffsetMinutes * MS_PER_MINUTE,
+      isExact,
+      title: task.title,
+      body: `${day}${times} · ${CATEGORY_LABELS[task.category]}`,
+      taskId: id,
+      taskDate: date,
+    };
+  };
+  return listTasksToRemind(stores.tasks.getState(), clockState).map(createReminder);
+}
+
+/** Returns the idempotent function that makes the scheduled reminders match the tasks. */
+export function createReminderReconciler(runtime: AppRuntime): () => Promise<void> {
+  const { notifications, clock } = runtime.services;
+  const { permissions } = runtime.stores;
+  // A force stop deletes the alarms but not Notifee's list of them, so the first run sets them all.
+  let areAlarmsKnownSet = false;
+
+  return async () => {
+    if (permissions.getState().states === null) {
+      await permissions.refresh();
+    }
+    const scheduled = await notifications.listScheduledReminders();
+    const scheduledById = new Map(scheduled.map((reminder) => [reminder.id, reminder]));
+    const expected = listExpectedReminders(runtime);
+    const nowMs = clock.getInstant().epochMs;
+
+    const upcoming = expected
+      .filter(({ triggerEpochMs }) => triggerEpochMs > nowMs)
+      .slice(0, MAX_SCHEDULED_REMINDERS);
+    // An inexact alarm is delivered late, so a reminder that is due stays while its task does.
+    const awaitingDelivery = expected.filter(
+      ({ id, triggerEpochMs }) =>
+        triggerEpochMs <= nowMs && scheduledById.get(id)?.triggerEpochMs === triggerEpochMs,
+    );
+    const retainedIds = new Set([...upcoming, ...awaitingDelivery].map(({ id }) => id));
+    const changed = upcoming.filter(
+      (reminder) => !areAlarmsKnownSet || !isSameReminder(reminder, scheduledById.get(reminder.id)),
+    );
+
+    await Promise.all([
+      ...scheduled
+        .filter(({ id }) => !retainedIds.has(id))
+        .map(({ id }) => notifications.cancelReminder(id)),
+      ...changed.map((reminder) => notifications.scheduleReminder(reminder)),
+    ]);
+    areAlarmsKnownSet = true;
+  };
+}
