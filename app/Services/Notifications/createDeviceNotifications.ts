@@ -1,0 +1,19 @@
+import type { DeviceClock } from '@Services/Clock/DeviceClock';
+import type { AppLifecycle } from '@Services/Lifecycle/AppLifecycle';
+
+import { createCountdownPresenter } from './Notifee/createCountdownPresenter';
+import { createEventSource } from './Notifee/createEventSource';
+import { createReminderScheduler } from './Notifee/createReminderScheduler';
+import type { NotificationService } from './NotificationService';
+
+/** Must be called while the bundle loads, because it registers Notifee's headless handlers. */
+export function createDeviceNotifications(
+  clock: DeviceClock,
+  lifecycle: AppLifecycle,
+): NotificationService {
+  return {
+    ...createReminderScheduler(clock),
+    ...createCountdownPresenter(),
+    ...createEventSource(lifecycle),
+  };
+}
