@@ -1,0 +1,91 @@
+import { Button, type ButtonVariant } from '@Components/Button';
+import { Icon, type IconSource } from '@Components/Icon';
+import { Overlay } from '@Components/Overlay/Overlay';
+import { Text } from '@Components/Text';
+import { DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING } from '@Constants/layout';
+import { useTheme } from '@Contexts/ThemeContext';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+interface DialogAction {
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  isDisabled?: boolean;
+}
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  icon?: IconSource;
+  /** Stacked above the cancel button. */
+  actions: readonly DialogAction[];
+  /** Null omits the cancel button. */
+  cancelLabel?: string | null;
+  /** Fires on the cancel button, a backdrop press, Back and the Home event. */
+  onCancel(): void;
+  /** Drawn below the message. Keep an input's state in a component inside the dialog: see Sheet. */
+  children?: ReactNode;
+}
+
+/** Visible while mounted. `useDialog` mounts one and awaits its result. */
+export function Dialog({
+  title,
+  message,
+  icon,
+  actions,
+  cancelLabel = 'Cancel',
+  onCancel,
+  children,
+}: DialogProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <Overlay isModal onClose={onCancel}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Animated.View entering={FadeIn.duration(DURATION_MS.short)} style={styles.fill}>
+          <Modal
+            visible
+            onDismiss={onCancel}
+            overlayAccessibilityLabel="Close dialog"
+            style={styles.wrapper}
+            contentContainerStyle={[styles.dialog, { backgroundColor: colors.background }]}
+          >
+            <ScrollView
+              role="dialog"
+              aria-label={title}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {icon && <Icon icon={icon} size={28} tone="accent" />}
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message ? <Text tone="secondary">{message}</Text> : null}
+              {children}
+              <View style={styles.actions}>
+                {actions.map((action) => (
+                  <Button key={action.label} {...action} />
+                ))}
+                {cancelLabel !== null && (
+                  <Button variant="text" label={cancelLabel} onPress={onCancel} />
+                )}
+              </View>
+            </ScrollView>
+          </Modal>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  wrapper: { alignItems: 'center', padding: SCREEN_MARGIN },
+  dialog: { width: '100%', maxWidth: 400, maxHeight: '100%', borderRadius: RADIUS.sheet },
+  content: { gap: SPACING.md, padding: SPACING.xxl, paddingBottom: SPACING.lg },
+  actions: { gap: SPACING.sm, marginTop: SPACING.sm },
+});

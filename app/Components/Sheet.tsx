@@ -1,0 +1,182 @@
+import { DURATION_MS, MIN_TOUCH_TARGET, RADIUS, SCREEN_MARGIN, SPACING } from '@Constants/layout';
+import { SheetInputContext } from '@Contexts/SheetInputContext';
+import { useTheme } from '@Contexts/ThemeContext';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import { Overlay } from './Overlay/Overlay';
+import { Text } from './Text';
+
+const MAX_WIDTH = 560;
+const SHEET_INPUT = { Component: BottomSheetTextInput };
+const ANIMATION_CONFIG = { duration: DURATION_MS.long };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+export interface SheetProps {
+  isVisible: boolean;
+  /** Must set `isVisible` to false. Fires on a swipe, a backdrop press, Back and the Home event. */
+  onClose(): void;
+  title?: string;
+  subtitle?: string;
+  /** A text button beside the title, such as "Done". */
+  action?: { label: string; onPress(): void };
+  /** False leaves the screen beneath undimmed, for a live preview. */
+  isBackdropDimmed?: boolean;
+  /** False for content with a slider: only the handle then drags the sheet. */
+  isContentDraggable?: boolean;
+  /**
+   * True fills the screen and does not scroll, for content with its own long list. That list must
+   * be a scrollable of @gorhom/bottom-sheet, unless `isContentDraggable` is false.
+   */
+  isFullHeight?: boolean;
+  /** Limits the height to this fraction of the screen. */
+  maxHeightRatio?: number;
+  /**
+   * Mounted only while visible, in a portal. Keep an input's state in a component inside the sheet:
+   * state outside the portal arrives one render late, which moves the cursor on Android.
+   */
+  children: ReactNode;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+}
+
+function SheetHeader({
+  title,
+  subtitle,
+  action,
+}: Pick<SheetProps, 'title' | 'subtitle' | 'action'>): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.fill}>
+        <Text role="heading" variant="heading" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button variant="text" label={action.label} onPress={action.onPress} />}
+    </View>
+  );
+}
+
+function SheetLayer({
+  onClose,
+  title,
+  subtitle,
+  action,
+  isBackdropDimmed,
+  isContentDraggable = true,
+  isFullHeight = false,
+  maxHeightRatio,
+  children,
+}: SheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const content = (
+    <SheetInputContext value={SHEET_INPUT}>
+      {title ? <SheetHeader title={title} subtitle={subtitle} action={action} /> : null}
+      {children}
+    </SheetInputContext>
+  );
+
+  return (
+    <>
+      <Animated.View
+        entering={FadeIn.duration(DURATION_MS.medium)}
+        style={[StyleSheet.absoluteFill, isBackdropDimmed && { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          role="button"
+          aria-label="Close sheet"
+          onPress={() => onClose()}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <View style={styles.column}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={SheetBackground}
+          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textSecondary }]}
+          topInset={insets.top + SPACING.lg}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isFullHeight}
+          maxDynamicContentSize={maxHeightRatio && frame.height * maxHeightRatio}
+          enableContentPanningGesture={isContentDraggable}
+          enablePanDownToClose
+          enableBlurKeyboardOnGesture
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+        >
+          {isFullHeight ? (
+            <View style={[styles.content, styles.fill, { paddingBottom: insets.bottom }]}>
+              {content}
+            </View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
+                {content}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </>
+  );
+}
+
+/** A bottom sheet as tall as its content, with the screen margin and a 12 dp gap. */
+export function Sheet({ isBackdropDimmed = true, ...sheetProps }: SheetProps): ReactElement | null {
+  if (!sheetProps.isVisible) {
+    return null;
+  }
+  return (
+    <Overlay isModal={isBackdropDimmed} onClose={sheetProps.onClose}>
+      <Animated.View exiting={FadeOut.duration(DURATION_MS.short)} style={styles.fill}>
+        <SheetLayer {...sheetProps} isBackdropDimmed={isBackdropDimmed} />
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    pointerEvents: 'none',
+  },
+  handle: { width: 36 },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  header: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: -SPACING.xs,
+  },
+});
