@@ -34,7 +34,3 @@ export function setDelaySeconds(
     ? otherDelays
     : [...otherDelays, v.parse(launchDelaySchema, { packageName, seconds })];
 }
-
-export function isDelayWeakened(oldSeconds: number | null, newSeconds: number | null): boolean {
-  return (newSeconds ?? 0) < (oldSeconds ?? 0);
-}
