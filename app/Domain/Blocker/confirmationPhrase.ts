@@ -1,7 +1,7 @@
 export const CONFIRMATION_PHRASE = 'I am choosing to give up my focus for now';
 
-/** Longer than any word of the phrase, so that a mistyped or autocorrected word still fits. */
-const MAX_INSERTED_WORD_LENGTH = 16;
+/** Fits the longest word of the phrase, with room for a typing error or a correction. */
+const MAX_INSERTED_LENGTH = 12;
 
 function normalizePhrase(text: string): string {
   return text.toLowerCase().replace(/[\s.]/g, '');
@@ -30,9 +30,8 @@ function getInsertedText(previousText: string, nextText: string): string {
 
 /**
  * Android keyboards commit a whole word for a swipe, a suggestion or a correction, and report a
- * paste in the same way. An edit therefore counts as typed when it inserts one word at most.
+ * paste in the same way. An edit therefore counts as typed when it is no longer than a word.
  */
 export function isTypedEdit(previousText: string, nextText: string): boolean {
-  const insertedText = getInsertedText(previousText, nextText).trim();
-  return insertedText.length <= MAX_INSERTED_WORD_LENGTH && !/\s/.test(insertedText);
+  return getInsertedText(previousText, nextText).trim().length <= MAX_INSERTED_LENGTH;
 }

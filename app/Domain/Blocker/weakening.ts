@@ -1,3 +1,4 @@
+import { getEndMinute, isInProgress } from '@Domain/Planner/task';
 import type { LocalTime } from '@Domain/Time/types';
 import { MINUTES_PER_DAY } from '@Domain/Time/units';
 
@@ -86,14 +87,12 @@ export function isTaskProtectionWeakened(
   { rules, profiles }: BlockConfiguration,
   now: LocalTime,
 ): boolean {
-  const getEndMinute = (task: PolicyTask): number => task.startMinute + task.durationMinutes;
   const listTargets = (task: ProtectedTask): BlockTarget[] =>
     listProfileTargets(resolveProfile(profiles, task.blockProfileId), rules);
   const listInProgress = (tasks: readonly PolicyTask[]): ProtectedTask[] =>
     tasks
       .filter(isProtectedTask)
-      .filter((task) => task.date === now.date)
-      .filter((task) => task.startMinute <= now.minute && now.minute < getEndMinute(task));
+      .filter((task) => task.date === now.date && isInProgress(task, now.minute));
 
   const nextInProgress = listInProgress(nextTasks);
   return listInProgress(previousTasks).some((previous) => {
