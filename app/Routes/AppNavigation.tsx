@@ -1,15 +1,11 @@
 import { OverlayHost } from '@Components/Overlay/OverlayHost';
 import { useStores } from '@Contexts/RuntimeContext';
 import { useBackPress } from '@Hooks/useBackPress';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { RootStack } from './RootStack';
-import type { RootStackParamList } from './routeParams';
+import type { RootNavigationRef } from './routeParams';
 import { useExternalNavigation } from './useExternalNavigation';
 
 // The native stack paints `background` on its container, which would cover the wallpaper on Home.
@@ -18,8 +14,11 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: 'transparent' },
 };
 
-export function AppNavigation(): ReactElement {
-  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+export function AppNavigation({
+  navigationRef,
+}: {
+  navigationRef: RootNavigationRef;
+}): ReactElement {
   const { permissions } = useStores();
 
   useExternalNavigation(navigationRef);

@@ -1,6 +1,9 @@
 import type { TaskCategory } from '@Domain/Planner/category';
 import type { IsoDate } from '@Domain/Time/types';
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NavigationContainerRefWithCurrent,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 
 export type TabParamList = {
   Plan: { date?: IsoDate } | undefined;
@@ -43,6 +46,8 @@ export type RootStackParamList = {
   Privacy: undefined;
   About: undefined;
 };
+
+export type RootNavigationRef = NavigationContainerRefWithCurrent<RootStackParamList>;
 
 // The global declarations give screens typed navigation without an import from `Routes`.
 declare global {

@@ -1,12 +1,11 @@
 import { useOverlayStore } from '@Contexts/OverlayContext';
 import { useServices } from '@Contexts/RuntimeContext';
-import type { NavigationContainerRef } from '@react-navigation/native';
 import type { NotificationEvent } from '@Services/Notifications/NotificationService';
 import type { QuickActionId } from '@Services/QuickActions/QuickActionService';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { RootStackParamList } from './routeParams';
+import type { RootNavigationRef, RootStackParamList } from './routeParams';
 
 type StackRoute = {
   [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
@@ -29,9 +28,7 @@ function getNotificationRoute(event: NotificationEvent | null): StackRoute | nul
 }
 
 /** Navigates on the Home event, app shortcuts and notification presses, also at a cold start. */
-export function useExternalNavigation(
-  navigationRef: NavigationContainerRef<RootStackParamList>,
-): void {
+export function useExternalNavigation(navigationRef: RootNavigationRef): void {
   const { homeRole, notifications, quickActions } = useServices();
   const overlayStore = useOverlayStore();
 
@@ -40,9 +37,8 @@ export function useExternalNavigation(
     function resetStack(...routes: StackRoute[]): void {
       Keyboard.dismiss();
       overlayStore.getState().overlays.forEach((overlay) => overlay.close());
-      const baseRoutes = navigationRef
-        .getRootState()
-        .routes.slice(0, 1)
+      const baseRoutes = (navigationRef.getRootState()?.routes ?? [])
+        .slice(0, 1)
         .map(({ key, name }) => ({ key, name }));
       navigationRef.resetRoot({ index: routes.length, routes: [...baseRoutes, ...routes] });
     }

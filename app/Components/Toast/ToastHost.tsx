@@ -31,7 +31,11 @@ function ToastFrame({ message, renderCustomContent }: MessageComponentProps): Re
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
 
-  return <View style={[styles.frame, { paddingBottom }]}>{renderCustomContent?.(message)}</View>;
+  return (
+    <View style={[styles.frame, { paddingBottom }]}>
+      {renderCustomContent?.({ message: message.message })}
+    </View>
+  );
 }
 
 export function ToastHost(): ReactElement {

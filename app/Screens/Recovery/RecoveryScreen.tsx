@@ -3,17 +3,20 @@ import { Screen } from '@Components/Screen';
 import { TabHeader } from '@Components/TabHeader';
 import type { AppServices } from '@Services/AppServices';
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 interface RecoveryScreenProps {
   services: AppServices;
   onRetry?(): void;
 }
 
-/** Renders outside the runtime, the navigator and the overlay host. */
+/** Renders without any of the app's providers. */
 export function RecoveryScreen({ onRetry }: RecoveryScreenProps): ReactElement {
   return (
-    <Screen header={<TabHeader title="Something went wrong" />}>
-      {onRetry && <Button label="Try again" onPress={onRetry} />}
-    </Screen>
+    <SafeAreaProvider>
+      <Screen header={<TabHeader title="Something went wrong" />}>
+        {onRetry && <Button label="Try again" onPress={onRetry} />}
+      </Screen>
+    </SafeAreaProvider>
   );
 }
