@@ -1,3 +1,4 @@
+import { listDates } from '@Domain/Time/isoDate';
 import {
   buildPlan,
   buildSeries,
@@ -17,8 +18,11 @@ const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
 const WEDNESDAY = '2027-01-13';
 
-const rollOver = (plan, today) =>
-  previewChange(plan, carryForwardTasks(plan, today, 1) ?? { writes: [] });
+const scanStoredDates = () => listDates({ startDate: '2027-01-01', endDate: '2027-01-31' });
+
+const carry = (plan, today) => carryForwardTasks(plan, { today, nowMs: 1, scanStoredDates });
+
+const rollOver = (plan, today) => previewChange(plan, carry(plan, today) ?? { writes: [] });
 
 const patchFirstTask = (plan, date, patch) =>
   previewChange(plan, updateTask(listTasksOnDate(plan, date)[0], patch, 2));
@@ -143,7 +147,7 @@ describe('for any tasks and any sequence of dates', () => {
       fc.property(tasksArbitrary, datesArbitrary, (tasks, dates) => {
         const plan = dates.reduce(rollOver, buildPlan(tasks));
 
-        expect(carryForwardTasks(plan, dates.at(-1), 2)).toBeNull();
+        expect(carry(plan, dates.at(-1))).toBeNull();
       }),
     );
   });

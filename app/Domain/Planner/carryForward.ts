@@ -1,6 +1,6 @@
 import type { IsoDate } from '@Domain/Time/types';
 
-import { mergeDates } from './dateIndex';
+import { addPendingDates, mergeDates } from './dateIndex';
 import { DayOccupancy } from './freeTime';
 import { findTask, isTask, listTasksOnDate, type Plan } from './plan';
 import { createTaskWrite, type EntryWrite, type PlanChange, previewChange } from './planChange';
@@ -59,12 +59,31 @@ function revertCarry(plan: Plan, copy: Task, nowMs: number): EntryWrite[] {
   ];
 }
 
+export interface RolloverContext {
+  today: IsoDate;
+  nowMs: number;
+  /** Lists every date that has entries. Slow, so it is called only when the index lacks dates. */
+  scanStoredDates(): IsoDate[];
+}
+
+/** The index has no dates before the first rollover, and none before the date of the last one. */
+function completeDateIndex(plan: Plan, { today, scanStoredDates }: RolloverContext): Plan {
+  const { rolloverDate } = plan.dateIndex;
+  if (rolloverDate !== null && rolloverDate <= today) {
+    return plan;
+  }
+  const missingDates = scanStoredDates().filter((date) => rolloverDate === null || date >= today);
+  return { ...plan, dateIndex: addPendingDates(plan.dateIndex, missingDates) };
+}
+
 /**
  * Returns the change that carries each unfinished task of an earlier date to `today`, or null when
  * there is nothing to do. An unedited copy after `today` was made while the clock was ahead, and
  * is reverted first.
  */
-export function carryForwardTasks(plan: Plan, today: IsoDate, nowMs: number): PlanChange | null {
+export function carryForwardTasks(storedPlan: Plan, context: RolloverContext): PlanChange | null {
+  const { today, nowMs } = context;
+  const plan = completeDateIndex(storedPlan, context);
   const { rolloverDate, pendingDates, leftOverDates } = plan.dateIndex;
   if (rolloverDate === today && pendingDates.every((date) => date >= today)) {
     return null;

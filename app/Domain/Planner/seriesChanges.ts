@@ -5,7 +5,7 @@ import { listCandidateDates } from './dateIndex';
 import { type DayEntry, isTask, type Plan } from './plan';
 import { createTaskWrite, type EntryWrite, type PlanChange } from './planChange';
 import { createSeries, type Series } from './series';
-import { createTask, type Task, type TaskInput } from './task';
+import { createTask, type Task, type TaskInput, toTaskInput } from './task';
 import {
   type ChangeContext,
   convertToSeries,
@@ -70,7 +70,7 @@ function editFutureInstances(
     .map((task): EntryWrite =>
       task.status === 'planned' && isOnSeriesDate(task)
         ? { date: task.date, id: task.id, entry: null }
-        : createTaskWrite(patchTask(task, { ...input, date: task.date }, nowMs)),
+        : createTaskWrite(patchTask(task, { ...toTaskInput(input), date: task.date }, nowMs)),
     );
   return {
     writes,

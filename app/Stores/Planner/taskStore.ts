@@ -1,5 +1,4 @@
 import { carryForwardTasks } from '@Domain/Planner/carryForward';
-import { addPendingDates } from '@Domain/Planner/dateIndex';
 import { findNextTask } from '@Domain/Planner/nextTask';
 import { type DayEntry, dayEntrySchema, listTasksOnDate, type Plan } from '@Domain/Planner/plan';
 import type { PlanChange } from '@Domain/Planner/planChange';
@@ -73,18 +72,11 @@ export function createTaskStore({ services, database, clock }: StoreDependencies
   }
 
   function rollOver(today = clock.getState().date): void {
-    const plan = repository.readPlan();
-    const { rolloverDate } = plan.dateIndex;
-    // The index lacks dates before the last rollover, and all dates if it was unreadable.
-    const needsScan = rolloverDate === null || today < rolloverDate;
-    const scannedDates = needsScan
-      ? repository.scanStoredDates().filter((date) => rolloverDate === null || date >= today)
-      : [];
-    const change = carryForwardTasks(
-      { ...plan, dateIndex: addPendingDates(plan.dateIndex, scannedDates) },
+    const change = carryForwardTasks(store.getState(), {
       today,
-      services.clock.getInstant().epochMs,
-    );
+      nowMs: services.clock.getInstant().epochMs,
+      scanStoredDates: () => repository.scanStoredDates(),
+    });
     if (change !== null) {
       apply(change);
     }

@@ -33,18 +33,22 @@ export function startPlannerSubscribers(runtime: AppRuntime): Unsubscribe[] {
     return stores.tasks.getState().dateIndex.rolloverDate !== stores.clock.getState().date;
   }
 
+  function handleChange(): void {
+    void (isRolloverDue() ? refreshPlan() : reconcileReminders());
+  }
+
   void refreshPlan();
 
   return [
     services.lifecycle.onResume(refreshPlan),
     services.backgroundTask.onRun(refreshPlan),
-    stores.tasks.subscribe(() => void (isRolloverDue() ? refreshPlan() : reconcileReminders())),
+    stores.tasks.subscribe(handleChange),
     stores.permissions.subscribe((_, previous) => previous.states && void reconcileReminders()),
     stores.clock.subscribe((current, previous) => {
       const isMinuteTick =
         current.minute === previous.minute + 1 && current.timeZone === previous.timeZone;
       if (isRolloverDue() || !isMinuteTick) {
-        void refreshPlan();
+        handleChange();
       }
     }),
     services.notifications.onEvent(async (event) => {
