@@ -1,0 +1,16 @@
+import type { BlockTarget, TargetStatus } from '@Domain/Blocker/blockPolicy';
+import { dedupeTargets, getTargetKey } from '@Domain/Blocker/blockTarget';
+import { useTargetStatuses } from '@Hooks/Blocker/useTargetStatuses';
+import { useCallback, useMemo } from 'react';
+
+function toTarget({ packageName }: { packageName: string }): BlockTarget {
+  return { type: 'app', packageName };
+}
+
+/** Returns a function that gives the enforcer's status of one of `apps`, which must be memoized. */
+export function useAppStatuses(
+  apps: readonly { packageName: string }[],
+): (app: { packageName: string }) => TargetStatus | undefined {
+  const statuses = useTargetStatuses(useMemo(() => dedupeTargets(apps.map(toTarget)), [apps]));
+  return useCallback((app) => statuses.get(getTargetKey(toTarget(app))), [statuses]);
+}
