@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable
+from typing import TypeVar
 
 from aiosmtplib import SMTPException
 from celery import Celery
@@ -20,20 +21,25 @@ ROLL_OVER_WEEK = "roll_over_week"
 DELETE_EXPIRED_RECORDS = "delete_expired_records"
 BROKER_TIMEOUT_SECONDS = 2
 
+Result = TypeVar("Result")
 
-def run_with_session(settings: Settings, job: Callable[[AsyncSession], Awaitable[None]]) -> None:
+
+def run_with_session(
+    settings: Settings, job: Callable[[AsyncSession], Awaitable[Result]]
+) -> Result:
     """Run `job` in its own event loop. A pool cannot outlive its loop, so each run has its own."""
 
-    async def run_job() -> None:
+    async def run_job() -> Result:
         database = Database(settings)
         try:
             async with database.create_session() as session:
-                await job(session)
+                result = await job(session)
                 await session.commit()
+                return result
         finally:
             await database.engine.dispose()
 
-    asyncio.run(run_job())
+    return asyncio.run(run_job())
 
 
 def create_celery_app(settings: Settings) -> Celery:

@@ -10,6 +10,9 @@ from evenhour.schemas import Schema
 
 def normalize_email(email: str) -> str:
     address = validate_email(email.strip(), check_deliverability=False, allow_smtputf8=False)
+    # Some mail software decodes RFC 2047 encoded words, which would change the recipient.
+    if "=?" in address.local_part:
+        raise ValueError("must not contain an encoded word")
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

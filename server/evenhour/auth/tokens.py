@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -34,9 +35,14 @@ def compute_token_expiry() -> datetime:
     return datetime.now(UTC) + TOKEN_LIFETIME
 
 
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(claims: TokenClaims, secret_key: SecretStr) -> str:
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": claims.expires_at}
-    return jwt.encode(payload, secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(secret_key), ALGORITHM)
 
 
 def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
@@ -44,7 +50,7 @@ def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            secret_key.get_secret_value(),
+            load_signing_key(secret_key),
             [ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )

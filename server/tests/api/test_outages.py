@@ -1,0 +1,91 @@
+import pytest
+
+from tests.support.events import open_event_stream, receive_event
+from tests.support.factory import get_error, post_recording
+from tests.support.servers import TcpProxy
+
+UNAVAILABLE_ERROR = (503, "service_unavailable")
+
+
+@pytest.fixture
+def postgres_proxy(variables, exit_stack):
+    return start_proxy(TcpProxy(variables["DATABASE_URL"], 5432), exit_stack)
+
+
+@pytest.fixture
+def redis_proxy(variables, exit_stack):
+    return start_proxy(TcpProxy(variables["REDIS_URL"], 6379), exit_stack)
+
+
+def start_proxy(proxy, exit_stack):
+    proxy.start()
+    exit_stack.callback(proxy.stop)
+    return proxy
+
+
+def request_code(user):
+    return user.post("/auth/request-code", json={"email": user.email})
+
+
+@pytest.fixture
+def user(user, start_api, postgres_proxy, redis_proxy):
+    """A user of an API whose pools already hold connections through both proxies."""
+    user = user.with_client(start_api(DATABASE_URL=postgres_proxy.url, REDIS_URL=redis_proxy.url))
+    user.get("/profile").raise_for_status()
+    request_code(user).raise_for_status()
+    return user
+
+
+@pytest.mark.parametrize("path", ["/health", "/profile"])
+def test_answers_503_without_postgres(user, postgres_proxy, path):
+    postgres_proxy.stop()
+
+    assert get_error(user.get(path)) == UNAVAILABLE_ERROR
+
+
+def test_voice_works_without_postgres(user, postgres_proxy):
+    postgres_proxy.stop()
+
+    assert post_recording(user).status_code == 200
+
+
+def test_first_request_after_a_postgres_restart_succeeds(user, postgres_proxy):
+    postgres_proxy.stop()
+    postgres_proxy.start()
+
+    assert user.get("/profile").status_code == 200
+
+
+@pytest.mark.parametrize("send_request", [request_code, post_recording])
+def test_rate_limited_route_answers_503_without_redis(user, redis_proxy, send_request):
+    redis_proxy.stop()
+
+    assert get_error(send_request(user)) == UNAVAILABLE_ERROR
+
+
+def test_upload_is_stored_without_redis(user, redis_proxy):
+    redis_proxy.stop()
+
+    response = user.upload_total(25)
+
+    assert (response.status_code, user.get_ranking()) == (204, [("Ada", 25, 1)])
+
+
+def test_first_request_after_a_redis_restart_succeeds(user, redis_proxy):
+    redis_proxy.stop()
+    redis_proxy.start()
+
+    assert request_code(user).status_code == 204
+
+
+def test_events_resume_after_a_redis_restart(user, redis_proxy):
+    with open_event_stream(user) as websocket:
+        redis_proxy.stop()
+        redis_proxy.start()
+        resubscription_event = receive_event(websocket)
+        user.upload_total(25)
+
+        assert [resubscription_event, receive_event(websocket)] == [
+            {"type": "ready"},
+            {"type": "leaderboard_changed"},
+        ]

@@ -1,0 +1,64 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from sqlalchemy import func, update
+
+from evenhour.jobs import DELETE_EXPIRED_RECORDS, ROLL_OVER_WEEK, create_celery_app
+from evenhour.models import AuthSession, FocusTotal, Partnership, SharedPlan, SignInCode
+from tests.support.factory import WEEK_START
+
+
+@pytest.fixture
+def run_scheduled_job(settings):
+    celery = create_celery_app(settings)
+    return lambda name: celery.tasks[celery.conf.beat_schedule[name]["task"]].apply(throw=True)
+
+
+def test_rollover_keeps_eight_past_weeks(factory, user, run_scheduled_job):
+    for age_weeks in (0, 8, 9):
+        factory.create_total(user, age_weeks, WEEK_START - timedelta(weeks=age_weeks))
+
+    run_scheduled_job(ROLL_OVER_WEEK)
+
+    assert sorted(factory.list_values(FocusTotal.minutes)) == [0, 8]
+
+
+def test_deletes_expired_codes(factory, run_scheduled_job):
+    factory.create_sign_in_code("expired@example.com")
+    factory.execute(update(SignInCode).values(expires_at=func.now()))
+    factory.create_sign_in_code("valid@example.com")
+
+    run_scheduled_job(DELETE_EXPIRED_RECORDS)
+
+    assert factory.list_values(SignInCode.email) == ["valid@example.com"]
+
+
+def test_deletes_expired_sessions(factory, user, other_user, run_scheduled_job):
+    factory.execute(
+        update(AuthSession).where(AuthSession.user_id == user.id).values(expires_at=func.now())
+    )
+
+    run_scheduled_job(DELETE_EXPIRED_RECORDS)
+
+    assert factory.list_values(AuthSession.user_id) == [other_user.id]
+
+
+def test_deletes_plans_after_thirty_days(factory, user, other_user, run_scheduled_job):
+    partnership = factory.create_partnership(user, other_user)
+    recent_plan, _ = (
+        factory.create_plan(partnership, created_at=datetime.now(UTC) - timedelta(days=age_days))
+        for age_days in (29, 31)
+    )
+
+    run_scheduled_job(DELETE_EXPIRED_RECORDS)
+
+    assert factory.list_values(SharedPlan.id) == [recent_plan.id]
+
+
+def test_deletes_ended_partnerships(factory, user, run_scheduled_job):
+    for status in ("pending", "active", "ended"):
+        factory.create_partnership(user, factory.create_user(), status)
+
+    run_scheduled_job(DELETE_EXPIRED_RECORDS)
+
+    assert sorted(factory.list_values(Partnership.status)) == ["active", "pending"]
