@@ -4,7 +4,7 @@ import type { AppLifecycle } from '@Services/Lifecycle/AppLifecycle';
 import { logRejection } from '@Services/logRejection';
 
 import type { NotificationEvent, NotificationService } from '../NotificationService';
-import { COUNTDOWN_ID, DONE_ACTION_ID, parseReminder } from './notificationContent';
+import { COUNTDOWN_ID, DONE_ACTION_ID, OPEN_ACTION_ID, parseReminder } from './notificationContent';
 
 type NotificationEventSource = Pick<NotificationService, 'getInitialEvent' | 'onEvent'>;
 
@@ -61,8 +61,9 @@ export function createEventSource(lifecycle: AppLifecycle): NotificationEventSou
   return {
     getInitialEvent: async () => {
       const initial = await notifee.getInitialNotification();
-      // A result without `pressAction` is read from the activity's intent, again at every call.
-      if (!initial?.pressAction) {
+      // Notifee also returns a press of Done and, without `pressAction` and at every call, the
+      // notification in the activity's intent.
+      if (initial?.pressAction?.id !== OPEN_ACTION_ID) {
         return null;
       }
       initialNotificationId = initial.notification.id;

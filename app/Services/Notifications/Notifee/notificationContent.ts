@@ -10,6 +10,8 @@ import * as v from 'valibot';
 import type { Countdown, Reminder } from '../NotificationService';
 
 export const COUNTDOWN_ID = 'focusCountdown';
+/** Notifee opens the app for this press action, and for no other. */
+export const OPEN_ACTION_ID = 'default';
 export const DONE_ACTION_ID = 'done';
 
 // Android fixes a channel's importance when the channel is first created.
@@ -28,8 +30,7 @@ export const COUNTDOWN_CHANNEL: AndroidChannel = {
   badge: false,
 };
 
-// Notifee opens the app for the press action `default`, and for no other id.
-const SHARED_OPTIONS = { smallIcon: 'notification_icon', pressAction: { id: 'default' } };
+const SHARED_OPTIONS = { smallIcon: 'notification_icon', pressAction: { id: OPEN_ACTION_ID } };
 
 const reminderJsonSchema = v.pipe(
   v.string(),
