@@ -40,7 +40,7 @@ export function createDeviceServices(): AppServices {
     ids: createDeviceIdGenerator(),
     installedApps: createDeviceInstalledApps(),
     lifecycle,
-    notifications: createDeviceNotifications(clock, lifecycle),
+    notifications: createDeviceNotifications(lifecycle),
     permissions: createDevicePermissions(clock),
     quickActions: createDeviceQuickActions(lifecycle),
     share: createDeviceShare(),

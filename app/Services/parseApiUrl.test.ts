@@ -21,6 +21,6 @@ test('names the variable when it ignores an address', () => {
   parseApiUrl('http://example.com', false);
 
   expect(warn).toHaveBeenLastCalledWith(
-    'EXPO_PUBLIC_API_URL "http://example.com" is ignored: expected a https:// URL',
+    'EXPO_PUBLIC_API_URL "http://example.com" is ignored: it must start with https://',
   );
 });

@@ -12,7 +12,7 @@ export function parseApiUrl(value: string | undefined, isDevelopment: boolean): 
   }
   if (!(isDevelopment ? DEVELOPMENT_URL_PATTERN : SECURE_URL_PATTERN).test(url)) {
     const expectedSchemes = isDevelopment ? 'http:// or https://' : 'https://';
-    console.warn(`EXPO_PUBLIC_API_URL "${url}" is ignored: expected a ${expectedSchemes} URL`);
+    console.warn(`EXPO_PUBLIC_API_URL "${url}" is ignored: it must start with ${expectedSchemes}`);
     return null;
   }
   return url;

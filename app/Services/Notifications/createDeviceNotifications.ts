@@ -1,4 +1,3 @@
-import type { DeviceClock } from '@Services/Clock/DeviceClock';
 import type { AppLifecycle } from '@Services/Lifecycle/AppLifecycle';
 
 import { createCountdownPresenter } from './Notifee/createCountdownPresenter';
@@ -7,12 +6,9 @@ import { createReminderScheduler } from './Notifee/createReminderScheduler';
 import type { NotificationService } from './NotificationService';
 
 /** Must be called while the bundle loads, because it registers Notifee's headless handlers. */
-export function createDeviceNotifications(
-  clock: DeviceClock,
-  lifecycle: AppLifecycle,
-): NotificationService {
+export function createDeviceNotifications(lifecycle: AppLifecycle): NotificationService {
   return {
-    ...createReminderScheduler(clock),
+    ...createReminderScheduler(),
     ...createCountdownPresenter(),
     ...createEventSource(lifecycle),
   };

@@ -1,5 +1,4 @@
 import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
-import type { DeviceClock } from '@Services/Clock/DeviceClock';
 
 import type { NotificationService, Reminder } from '../NotificationService';
 import { buildReminderNotification, parseReminder, REMINDER_CHANNEL } from './notificationContent';
@@ -22,26 +21,11 @@ async function scheduleReminder(reminder: Reminder): Promise<void> {
   });
 }
 
-export function createReminderScheduler(clock: DeviceClock): ReminderScheduler {
-  let areAlarmsRestored = false;
-
-  /** A force stop deletes Android's alarms but not Notifee's records of them. */
-  async function restoreAlarms(reminders: Reminder[]): Promise<void> {
-    const { epochMs } = clock.getInstant();
-    await Promise.all(
-      reminders.filter(({ triggerEpochMs }) => triggerEpochMs > epochMs).map(scheduleReminder),
-    );
-    areAlarmsRestored = true;
-  }
-
+export function createReminderScheduler(): ReminderScheduler {
   return {
     listScheduledReminders: async () => {
       const triggers = await notifee.getTriggerNotifications();
-      const reminders = triggers.flatMap(({ notification }) => parseReminder(notification) ?? []);
-      if (!areAlarmsRestored) {
-        await restoreAlarms(reminders);
-      }
-      return reminders;
+      return triggers.flatMap(({ notification }) => parseReminder(notification) ?? []);
     },
     scheduleReminder,
     // `cancelNotification` would also dismiss a reminder that was delivered a moment ago.
