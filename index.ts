@@ -1,4 +1,4 @@
-import { RecoveryScreen } from '@Screens/Recovery/RecoveryScreen';
+import { RecoveryApp } from '@Routes/RecoveryApp';
 import type { AppServices } from '@Services/AppServices';
 import { createDeviceServices } from '@Services/createDeviceServices';
 import { createAppRuntime } from '@Subscribers/createAppRuntime';
@@ -17,7 +17,7 @@ function createRootComponent(services: AppServices): ComponentType {
     // An uncaught error here would leave the phone without a home screen.
     console.error('createAppRuntime failed', error);
     return function RecoveryRoot() {
-      return createElement(RecoveryScreen, { services });
+      return createElement(RecoveryApp, { services });
     };
   }
 }
