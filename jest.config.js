@@ -3,11 +3,8 @@ const androidPreset = require('jest-expo/android/jest-preset');
 const { paths } = require('./tsconfig.json').compilerOptions;
 
 /** Tests that need neither React Native nor its mocks, and so start much faster without them. */
-const LOGIC_TESTS = [
-  '<rootDir>/app/(Domain|Stores|Subscribers|Utils)/**/*.test.ts',
-  '<rootDir>/dev/**/*.test.ts',
-  '<rootDir>/test/native/**/*.test.ts',
-];
+const LOGIC_TEST_PATTERN =
+  '/(app/(Domain|Stores|Subscribers|Utils)|dev/(Fakes|SampleData)|test/native)/.*\\.test\\.ts$';
 
 const ES_MODULE_PACKAGES = [
   'react-native',
@@ -47,7 +44,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: LOGIC_TESTS,
+      testRegex: LOGIC_TEST_PATTERN,
       moduleNameMapper: aliases,
       setupFilesAfterEnv: ['<rootDir>/test/setup/setUpTests.ts'],
     },
@@ -56,7 +53,8 @@ module.exports = {
       displayName: 'android',
       preset: 'jest-expo/android',
       resolver: 'react-native-worklets/jest/resolver',
-      testMatch: ['<rootDir>/**/*.test.ts?(x)', ...LOGIC_TESTS.map((pattern) => `!${pattern}`)],
+      testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['/node_modules/', LOGIC_TEST_PATTERN],
       moduleNameMapper: {
         ...aliases,
         '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',

@@ -54,7 +54,7 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
 
   let runtime = createAppRuntime(device);
   disposeAfterTest(() => runtime.dispose());
-  //ONBOARDING
+  runtime.stores.onboarding.save({ isComplete: options.isOnboardingComplete ?? true });
   await flushPromises();
   await options.arrange?.({ stores: runtime.stores, device });
   await flushPromises();
