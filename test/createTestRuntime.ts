@@ -1,3 +1,4 @@
+import { convertToMs, type Duration } from '@dev/duration';
 import { advanceDeviceTime } from '@dev/Fakes/advanceDeviceTime';
 import {
   createFakeDevice,
@@ -5,7 +6,7 @@ import {
   type FakeDeviceOptions,
 } from '@dev/Fakes/createFakeDevice';
 import type { LocalDateTime } from '@dev/Fakes/FakeDeviceClock';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@Domain/Time/units';
+import { MS_PER_SECOND } from '@Domain/Time/units';
 import type { AppStores } from '@Stores/createAppStores';
 import { createAppRuntime } from '@Subscribers/createAppRuntime';
 
@@ -13,13 +14,6 @@ import { disposeAfterTest } from './setup/runtimeRegistry';
 
 /** JavaScript timers follow the device clock this far, so that a long jump stays fast. */
 const MAX_TIMER_ADVANCE_MS = 15 * MS_PER_SECOND;
-
-export interface Duration {
-  days?: number;
-  hours?: number;
-  minutes?: number;
-  seconds?: number;
-}
 
 export interface ArrangeContext {
   stores: AppStores;
@@ -35,12 +29,6 @@ export interface TestRuntimeOptions extends FakeDeviceOptions {
   arrange?: (context: ArrangeContext) => unknown;
 }
 
-function toMs({ days = 0, hours = 0, minutes = 0, seconds = 0 }: Duration): number {
-  return (
-    days * MS_PER_DAY + hours * MS_PER_HOUR + minutes * MS_PER_MINUTE + seconds * MS_PER_SECOND
-  );
-}
-
 /** Resolves when every pending promise callback, such as a subscriber's work, has run. */
 export function flushPromises(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
@@ -54,7 +42,9 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
 
   let runtime = createAppRuntime(device);
   disposeAfterTest(() => runtime.dispose());
-  runtime.stores.onboarding.save({ isComplete: options.isOnboardingComplete ?? true });
+  if (options.isOnboardingComplete ?? true) {
+    runtime.stores.onboarding.save({ stepIndex: 0, isComplete: true });
+  }
   await flushPromises();
   await options.arrange?.({ stores: runtime.stores, device });
   await flushPromises();
@@ -73,7 +63,7 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
     get stores() {
       return runtime.stores;
     },
-    advanceTime: (duration: Duration) => advanceMs(toMs(duration)),
+    advanceTime: (duration: Duration) => advanceMs(convertToMs(duration)),
     advanceTo: (time: LocalDateTime) =>
       advanceMs(device.clock.parseTime(time) - device.clock.getEpochMs()),
     /** Ends the app's process. The device keeps running. */

@@ -1,3 +1,4 @@
+import type { Duration } from '@dev/duration';
 import type { LocalDateTime } from '@dev/Fakes/FakeDeviceClock';
 import { type NavigateArguments, navigateTo } from '@dev/navigateTo';
 import { createNavigationContainerRef } from '@react-navigation/native';
@@ -8,7 +9,6 @@ import { DeviceEventEmitter } from 'react-native';
 import { App } from '../App';
 import {
   createTestRuntime,
-  type Duration,
   flushPromises,
   type TestRuntimeOptions,
 } from './createTestRuntime';

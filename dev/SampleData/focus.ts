@@ -1,0 +1,3 @@
+import type { SampleDataContext } from './sampleDataContext';
+
+export function loadFocusSampleData(_context: SampleDataContext): void {}

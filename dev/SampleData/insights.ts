@@ -1,0 +1,3 @@
+import type { SampleDataContext } from './sampleDataContext';
+
+export function loadInsightsSampleData(_context: SampleDataContext): void {}

@@ -1,0 +1,3 @@
+import type { SampleDataContext } from './sampleDataContext';
+
+export function loadLauncherSampleData(_context: SampleDataContext): void {}
