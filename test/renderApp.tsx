@@ -7,11 +7,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { App } from '../App';
-import {
-  createTestRuntime,
-  flushPromises,
-  type TestRuntimeOptions,
-} from './createTestRuntime';
+import { createTestRuntime, flushPromises, type TestRuntimeOptions } from './createTestRuntime';
 
 /** Longer than any transition or sheet animation. */
 const ANIMATION_TIMEOUT_MS = 600;

@@ -50,7 +50,11 @@ export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
   return (
     <Row label={props.label}>
       {Object.entries(props.options).map(([label, value]) => (
-        <button key={label} aria-pressed={value === props.value} onClick={() => props.onChange(value)}>
+        <button
+          key={label}
+          aria-pressed={value === props.value}
+          onClick={() => props.onChange(value)}
+        >
           {label}
         </button>
       ))}

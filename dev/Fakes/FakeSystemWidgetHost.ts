@@ -56,7 +56,10 @@ export class FakeSystemWidgetHost implements SystemWidgetHost {
   allocateWidget(providerId: string): number {
     const { widgets, lastWidgetId } = this.state.getState();
     const widgetId = lastWidgetId + 1;
-    this.state.setState({ widgets: [...widgets, { widgetId, providerId }], lastWidgetId: widgetId });
+    this.state.setState({
+      widgets: [...widgets, { widgetId, providerId }],
+      lastWidgetId: widgetId,
+    });
     return widgetId;
   }
 

@@ -57,18 +57,24 @@ export class FakeUsageStatsService implements UsageStatsService {
   recordInterval(interval: UsageInterval): void {
     const { intervals } = this.state.getState();
     const continued = intervals.find(
-      ({ packageName, endMs }) => packageName === interval.packageName && endMs === interval.startMs,
+      ({ packageName, endMs }) =>
+        packageName === interval.packageName && endMs === interval.startMs,
     );
     if (continued === undefined || interval.countsAsOpen) {
       this.addIntervals([interval]);
       return;
     }
     const extended = { ...continued, endMs: interval.endMs };
-    this.state.setState({ intervals: intervals.map((item) => (item === continued ? extended : item)) });
+    this.state.setState({
+      intervals: intervals.map((item) => (item === continued ? extended : item)),
+    });
   }
 
   /** Drops the events before `historyStartMs`, as Android does after a few days. */
   setHistoryStart(historyStartMs: number): void {
-    this.state.setState({ historyStartMs, intervals: this.listIntervals(historyStartMs, Infinity) });
+    this.state.setState({
+      historyStartMs,
+      intervals: this.listIntervals(historyStartMs, Infinity),
+    });
   }
 }

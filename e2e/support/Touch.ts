@@ -44,7 +44,11 @@ export class Touch {
   }
 
   /** With `afterLongPress`, the finger rests first, as a drag-to-reorder needs. */
-  async drag(target: Locator | Point, offset: Point, { afterLongPress = false } = {}): Promise<void> {
+  async drag(
+    target: Locator | Point,
+    offset: Point,
+    { afterLongPress = false } = {},
+  ): Promise<void> {
     const start = await getPoint(target);
     const path = Array.from({ length: MOVE_STEP_COUNT }, (_, index) => ({
       x: start.x + (offset.x * (index + 1)) / MOVE_STEP_COUNT,
