@@ -9,8 +9,8 @@ import type { JournalEntry, JournalEvent } from '@Domain/Insights/deviceActivity
 import { getRemainingMs } from '@Domain/Time/instant';
 import type { BlockEnforcer } from '@Services/BlockEnforcer/BlockEnforcer';
 import type { DeviceClock } from '@Services/Clock/DeviceClock';
-import type { Unsubscribe } from '@Services/unsubscribe';
 
+import { Emitter } from '../Emitter';
 import { createPolicyClock, type TimeRange } from './activeWindow';
 import { EMPTY_BLOCK_POLICY } from './emptyBlockPolicy';
 import { type BlockDecision, coversTarget, evaluateBlockPolicy } from './evaluateBlockPolicy';
@@ -21,6 +21,15 @@ export interface AppInterval extends TimeRange {
 
 export interface ShortFormInterval extends AppInterval {
   surface: ShortFormSurface;
+}
+
+export interface BlockEnforcerSnapshot {
+  policy: BlockPolicy;
+  hasConsent: boolean;
+  journal: JournalEntry[];
+  lastSequenceNumber: number;
+  shortFormIntervals: ShortFormInterval[];
+  announcements: TimerAlarm[];
 }
 
 /** Returns the foreground intervals that overlap a wall-clock range, including the open one. */
@@ -34,11 +43,6 @@ function sumOverlapMs(intervals: readonly TimeRange[], range: TimeRange): number
   );
 }
 
-function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 /** Stands in for the Kotlin services. Like them, it outlives the app's runtime. */
 export class FakeBlockEnforcer implements BlockEnforcer {
   policy = EMPTY_BLOCK_POLICY;
@@ -50,9 +54,14 @@ export class FakeBlockEnforcer implements BlockEnforcer {
   private journal: JournalEntry[] = [];
   private lastSequenceNumber = 0;
   private readonly shortFormIntervals: ShortFormInterval[] = [];
-  private readonly alarmListeners = new Set<() => void>();
-  private readonly announcementListeners = new Set<(alarm: TimerAlarm) => void>();
-  private readonly changeListeners = new Set<() => void>();
+  private readonly alarms = new Emitter<TimerAlarm>();
+  private readonly changes = new Emitter();
+
+  readonly onTimerAlarm = this.alarms.subscribe;
+  /** Fires with the notification that the native alarm would post. */
+  readonly onAnnouncement = this.alarms.subscribe;
+  /** Fires when the policy or the consent is set. */
+  readonly onChange = this.changes.subscribe;
 
   constructor(
     private readonly clock: DeviceClock,
@@ -72,7 +81,7 @@ export class FakeBlockEnforcer implements BlockEnforcer {
     // The app can notice the end of a session first; its alarm is still announced.
     this.fireIfDue(previousPolicy.timerAlarm);
     this.fireDueAlarm();
-    this.emitChange();
+    this.changes.emit();
     return Promise.resolve();
   }
 
@@ -95,7 +104,7 @@ export class FakeBlockEnforcer implements BlockEnforcer {
 
   setDetectionConsent(hasConsent: boolean): Promise<void> {
     this.hasConsent = hasConsent;
-    this.emitChange();
+    this.changes.emit();
     return Promise.resolve();
   }
 
@@ -108,18 +117,20 @@ export class FakeBlockEnforcer implements BlockEnforcer {
     return Promise.resolve();
   }
 
-  onTimerAlarm(listener: () => void): Unsubscribe {
-    return addListener(this.alarmListeners, listener);
+  getSnapshot(): BlockEnforcerSnapshot {
+    return {
+      policy: this.policy,
+      hasConsent: this.hasConsent,
+      journal: [...this.journal],
+      lastSequenceNumber: this.lastSequenceNumber,
+      shortFormIntervals: [...this.shortFormIntervals],
+      announcements: [...this.announcements],
+    };
   }
 
-  /** Fires with the notification that the native alarm would post. */
-  onAnnouncement(listener: (alarm: TimerAlarm) => void): Unsubscribe {
-    return addListener(this.announcementListeners, listener);
-  }
-
-  /** Fires when the policy or the consent is set. */
-  onChange(listener: () => void): Unsubscribe {
-    return addListener(this.changeListeners, listener);
+  restoreSnapshot(snapshot: BlockEnforcerSnapshot): void {
+    Object.assign(this, snapshot);
+    this.changes.emit();
   }
 
   /** Evaluates the policy only: the caller checks consent and the accessibility grant. */
@@ -181,11 +192,6 @@ export class FakeBlockEnforcer implements BlockEnforcer {
       return;
     }
     this.announcements.push(alarm);
-    this.announcementListeners.forEach((listener) => listener(alarm));
-    this.alarmListeners.forEach((listener) => listener());
-  }
-
-  private emitChange(): void {
-    this.changeListeners.forEach((listener) => listener());
+    this.alarms.emit(alarm);
   }
 }
