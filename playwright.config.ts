@@ -5,14 +5,15 @@ import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import { API_URL, PREVIEW_URL } from './e2e/support/addresses';
 
-const { CHROMIUM_PATH, E2E_API_PORT, E2E_PREVIEW_PORT, E2E_PREVIEW_URL, PATH = '' } = process.env;
+const { CHROMIUM_PATH, E2E_API_PORT, E2E_PREVIEW_PORT, E2E_PREVIEW_URL, PATH } = process.env;
 const { TEST_DATABASE_URL, TEST_REDIS_URL } = process.env;
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Without a result, Playwright uses the browser that `npx playwright install` downloads. */
 function findChromium(): string | undefined {
-  return PATH.split(path.delimiter)
+  return String(PATH)
+    .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
 }

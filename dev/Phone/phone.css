@@ -175,8 +175,11 @@ body > div[style*='safe-area-inset'] {
   overflow-y: auto;
   text-align: center;
 }
+.block-message > :not(.block-icon) {
+  zoom: var(--font-scale);
+}
 .block-message h1 {
-  margin: 3.4vh 0 12px;
+  margin: calc(3.4vh / var(--font-scale)) 0 12px;
 }
 .block-message > p {
   font-size: 17px;
@@ -202,7 +205,7 @@ body > div[style*='safe-area-inset'] {
   display: flex;
   align-items: center;
   gap: 12px;
-  margin-top: 5.5vh;
+  margin-top: calc(5.5vh / var(--font-scale));
   padding: 15px 16px;
   border-radius: 15px;
   background: var(--surface);

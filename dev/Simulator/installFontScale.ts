@@ -26,6 +26,8 @@ export function installFontScale(fontScale: number): void {
     component.render = (props, ref) => render(scaleTextProps(props, fontScale), ref);
   }
 
+  document.documentElement.style.setProperty('--font-scale', String(fontScale));
+
   const reportFontScale = (): void => {
     Dimensions.get('window').fontScale = fontScale;
   };
