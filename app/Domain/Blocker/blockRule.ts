@@ -80,3 +80,24 @@ export function listRestrictedPackageNames(rules: readonly BlockRule[]): string[
   );
   return [...new Set(packageNames)].sort();
 }
+
+function listAppRules(rules: readonly BlockRule[], packageName: string): BlockRule[] {
+  return rules.filter(({ target }) => target.type === 'app' && target.packageName === packageName);
+}
+
+/** Finds the app's rule that has neither a limit nor a schedule. */
+export function findOutrightRule(
+  rules: readonly BlockRule[],
+  packageName: string,
+): BlockRule | undefined {
+  return listAppRules(rules, packageName).find(
+    (rule) => rule.dailyLimitMinutes === null && rule.activeDuring !== 'schedule',
+  );
+}
+
+export function findLimitRule(
+  rules: readonly BlockRule[],
+  packageName: string,
+): BlockRule | undefined {
+  return listAppRules(rules, packageName).find((rule) => rule.dailyLimitMinutes !== null);
+}

@@ -24,7 +24,7 @@ const breakSchema = v.object({
   timer: timerSchema,
 });
 
-export type Break = v.InferOutput<typeof breakSchema>;
+export type TimedPhase = ActiveSession | v.InferOutput<typeof breakSchema>;
 
 export const focusPhaseSchema = v.variant('type', [
   v.object({ type: v.literal('idle') }),
@@ -44,6 +44,10 @@ export function getActiveSession(phase: FocusPhase): ActiveSession | null {
 /** Returns the timer of a session or a break. */
 export function getPhaseTimer(phase: FocusPhase): Timer | null {
   return 'timer' in phase ? phase.timer : null;
+}
+
+export function getPhaseTitle(phase: TimedPhase): string {
+  return phase.type === 'break' ? 'Break' : (phase.task?.title ?? 'Focus session');
 }
 
 /** `completedSessionCount` includes the session that has just ended. */

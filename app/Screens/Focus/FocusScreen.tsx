@@ -1,7 +1,81 @@
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { SplitLayout } from '@Components/Focus/SplitLayout';
+import { TimerHeading } from '@Components/Focus/TimerHeading';
+import { TimerRing } from '@Components/Focus/TimerRing';
+import { ScrollScreen } from '@Components/Screen';
+import { SettingsButton } from '@Components/SettingsButton';
 import { TabHeader } from '@Components/TabHeader';
-import { Screen } from '@Components/Screen';
+import { sumFocusMinutes } from '@Domain/Focus/focusSession';
+import { useFocusSessionsOnDate } from '@Hooks/Focus/useFocusHistory';
+import { useFocusPhase } from '@Hooks/Focus/useFocusPhase';
+import { useStartSession } from '@Hooks/Focus/useStartSession';
+import { useToday } from '@Hooks/useClock';
+import { useIsLandscape } from '@Hooks/useIsLandscape';
+import { useNavigation } from '@react-navigation/native';
+import { formatMinutes } from '@Utils/formatDuration';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { SessionSetup } from './Components/SessionSetup';
+import { useSelectedTask } from './Hooks/useSelectedTask';
+
+const MIN_RING_SIZE = 196;
+const MAX_RING_SIZE = 264;
+const RING_HEIGHT_RATIO = 0.31;
 
 export function FocusScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Focus" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const phase = useFocusPhase();
+  const startSession = useStartSession();
+  const [task, selectTask] = useSelectedTask();
+  const focusMinutes = sumFocusMinutes(useFocusSessionsOnDate(useToday()));
+  const isLandscape = useIsLandscape();
+  const { height } = useSafeAreaFrame();
+  const ringSize = Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, height * RING_HEIGHT_RATIO));
+
+  const openSession = (): void => navigation.navigate('FocusSession');
+  const mainButton =
+    'timer' in phase ? (
+      <Button label={`Open ${phase.type}`} onPress={openSession} />
+    ) : (
+      <Button label="Start" onPress={() => startSession(task)} />
+    );
+
+  return (
+    <ScrollScreen
+      header={
+        <TabHeader
+          title="Focus"
+          subtitle={focusMinutes > 0 ? `${formatMinutes(focusMinutes)} today` : undefined}
+        >
+          <SettingsButton />
+        </TabHeader>
+      }
+      footer={!isLandscape && mainButton}
+    >
+      {phase.type === 'completion' && (
+        <Banner
+          tone="success"
+          icon={CircleCheck}
+          message={`You completed a ${phase.plannedMinutes}-minute session.`}
+          action={{ label: 'View', onPress: openSession }}
+        />
+      )}
+      {'timer' in phase ? (
+        <SplitLayout
+          isCentered
+          heading={<TimerHeading phase={phase} />}
+          ring={<TimerRing phase={phase} size={ringSize} />}
+        >
+          {isLandscape && mainButton}
+        </SplitLayout>
+      ) : (
+        <SessionSetup dialSize={ringSize} task={task} onSelectTask={selectTask}>
+          {isLandscape && mainButton}
+        </SessionSetup>
+      )}
+    </ScrollScreen>
+  );
 }

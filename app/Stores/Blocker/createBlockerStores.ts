@@ -5,14 +5,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type BlockerStore, createBlockerStore } from './blockerStore';
 import { createEntityListStore, type EntityListStore } from './entityListStore';
-import { createGuardPromptStore, type GuardPromptStore } from './guardPromptStore';
 
 export interface BlockerStores {
   blockRules: EntityListStore<BlockRule>;
   /** Read it through `listProfiles` or `resolveProfile`, which supply the default profile. */
   blockProfiles: EntityListStore<BlockProfile>;
   blocker: BlockerStore;
-  guardPrompt: GuardPromptStore;
   /** Increases each time the enforcer has accepted a new policy. */
   policyRevision: StoreApi<number>;
 }
@@ -31,7 +29,6 @@ export function createBlockerStores(dependencies: StoreDependencies): BlockerSto
       }),
     ),
     blocker: createBlockerStore(dependencies),
-    guardPrompt: createGuardPromptStore(),
     policyRevision: createStore(() => 0),
   };
 }

@@ -32,7 +32,6 @@ export function startBlockerSubscribers(runtime: AppRuntime): Unsubscribe[] {
     services.lifecycle.onResume(reconcile),
     stores.blocker.subscribe(reconcile),
     stores.focus.subscribe(reconcile),
-    services.homeRole.onHomeEvent(() => stores.guardPrompt.close(false)),
     ...startPolicySubscriber(runtime),
   ];
 }

@@ -1,4 +1,4 @@
-import type { FocusPhase } from '@Domain/Focus/focusPhase';
+import { type FocusPhase, getPhaseTitle } from '@Domain/Focus/focusPhase';
 import type { Countdown } from '@Services/Notifications/NotificationService';
 import type { Unsubscribe } from '@Services/unsubscribe';
 import type { AppRuntime } from '@Subscribers/AppRuntime';
@@ -11,15 +11,11 @@ function buildCountdown(phase: FocusPhase): Countdown | null {
     return null;
   }
   const { deadline, maxRemainingMs } = phase.timer;
-  const endEpochMs = deadline?.epochMs ?? null;
-  if (phase.type === 'break') {
-    return { title: 'Break', body: `${phase.plannedMinutes}-minute break`, endEpochMs };
-  }
   const body =
     deadline === null
       ? `Paused with ${formatCountdown(maxRemainingMs)} left`
-      : `${phase.plannedMinutes}-minute session`;
-  return { title: phase.task?.title ?? 'Focus session', body, endEpochMs };
+      : `${phase.plannedMinutes}-minute ${phase.type}`;
+  return { title: getPhaseTitle(phase), body, endEpochMs: deadline?.epochMs ?? null };
 }
 
 /** Keeps the countdown foreground service in step with the running session or break. */

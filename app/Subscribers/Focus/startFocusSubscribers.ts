@@ -14,6 +14,12 @@ export function startFocusSubscribers(runtime: AppRuntime): Unsubscribe[] {
     services.clock.onChange(reconcile),
     services.lifecycle.onResume(reconcile),
     services.backgroundTask.onRun(reconcile),
+    stores.focus.subscribe((phase, previousPhase) => {
+      const hasCompleted = previousPhase.type === 'session' && phase.type === 'completion';
+      if (hasCompleted && services.lifecycle.isInForeground()) {
+        services.haptics.play('success');
+      }
+    }),
     ...startCountdownSubscriber(runtime),
   ];
 }

@@ -1,6 +1,9 @@
+import { PhraseDialog } from '@Components/Blocker/PhraseDialog';
+import { RefusalDialog } from '@Components/Blocker/RefusalDialog';
 import { useServices, useStores } from '@Contexts/RuntimeContext';
 import { getPausesToday } from '@Domain/Blocker/blockerState';
 import { decideChange, type GuardedChange } from '@Domain/Blocker/strictModeGuard';
+import { useDialog } from '@Hooks/useDialog';
 import { useCallback } from 'react';
 
 /**
@@ -8,8 +11,9 @@ import { useCallback } from 'react';
  * the confirmation phrase or the refusal itself, and resolves to true when the change may go ahead.
  */
 export function useStrictModeGuard(): (change: GuardedChange) => Promise<boolean> {
-  const { blocker, blockRules, blockProfiles, focus, guardPrompt } = useStores();
+  const { blocker, blockRules, blockProfiles, focus } = useStores();
   const { clock } = useServices();
+  const { present } = useDialog();
 
   return useCallback(
     async (change) => {
@@ -22,8 +26,22 @@ export function useStrictModeGuard(): (change: GuardedChange) => Promise<boolean
         profiles: blockProfiles.getState(),
         now: blocker.getTrustedLocalTime(),
       });
-      return decision.type === 'allowed' || guardPrompt.open({ change, decision });
+      if (decision.type === 'allowed') {
+        return true;
+      }
+      const isConfirmed = await present<true>((resolve) =>
+        decision.type === 'refused' ? (
+          <RefusalDialog reason={decision.reason} onClose={() => resolve(null)} />
+        ) : (
+          <PhraseDialog
+            changeType={change.type}
+            onConfirm={() => resolve(true)}
+            onCancel={() => resolve(null)}
+          />
+        ),
+      );
+      return isConfirmed === true;
     },
-    [blocker, blockRules, blockProfiles, focus, guardPrompt, clock],
+    [blocker, blockRules, blockProfiles, focus, clock, present],
   );
 }

@@ -1,0 +1,29 @@
+import { Text } from '@Components/Text';
+import { SPACING } from '@Constants/layout';
+import { useServices } from '@Contexts/RuntimeContext';
+import { getPhaseTitle, type TimedPhase } from '@Domain/Focus/focusPhase';
+import { useTimeFormatter } from '@Hooks/useTimeFormatter';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** The name of a session or a break, and when it ends. */
+export function TimerHeading({ phase }: { phase: TimedPhase }): ReactElement {
+  const { clock } = useServices();
+  const { formatTime } = useTimeFormatter();
+  const { deadline } = phase.timer;
+
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="title" align="center" numberOfLines={2}>
+        {getPhaseTitle(phase)}
+      </Text>
+      <Text aria-live="polite" tone="secondary" align="center">
+        {deadline ? `Ends at ${formatTime(clock.toLocalTime(deadline.epochMs).minute)}` : 'Paused'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs },
+});
