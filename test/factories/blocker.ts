@@ -1,9 +1,10 @@
 import type { BlockTarget } from '@Domain/Blocker/blockPolicy';
 import type { BlockProfile } from '@Domain/Blocker/blockProfile';
 import { type BlockRule, createOutrightRule } from '@Domain/Blocker/blockRule';
-import type { PolicyTask } from '@Domain/Blocker/protectedTask';
 import type { SessionOptions } from '@Domain/Focus/activeSession';
-import type { TaskInput } from '@Domain/Planner/task';
+import type { Task } from '@Domain/Planner/task';
+
+import { buildTask } from './task';
 
 export const VIDEO_APP = { type: 'app', packageName: 'com.example.video' } satisfies BlockTarget;
 export const CHAT_APP = { type: 'app', packageName: 'com.example.chat' } satisfies BlockTarget;
@@ -30,21 +31,13 @@ export function buildSessionOptions(overrides: Partial<SessionOptions> = {}): Se
   return { plannedMinutes: 25, blockProfileId: 'default', task: null, ...overrides };
 }
 
-/** A protected task from 10:00 to 11:00 on the fake clock's first day. */
-export function buildProtectedTask(overrides: Partial<PolicyTask> = {}): PolicyTask {
-  return {
+/** A protected task from 10:00 to 11:00 on the date on which the fake clock starts. */
+export function buildProtectedTask(overrides: Partial<Task> = {}): Task {
+  return buildTask({
     title: 'Write chapter 4',
     category: 'FOCUS',
-    date: '2027-01-12',
     startMinute: 600,
-    durationMinutes: 60,
-    status: 'planned',
     blockProfileId: 'default',
     ...overrides,
-  };
-}
-
-export function buildProtectedTaskInput(overrides: Partial<TaskInput> = {}): TaskInput {
-  const { status, ...task } = buildProtectedTask();
-  return { ...task, repeatWeekdays: [], reminderOffsetMinutes: null, notes: '', ...overrides };
+  });
 }

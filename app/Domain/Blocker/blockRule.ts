@@ -4,15 +4,15 @@ import * as v from 'valibot';
 import type { ActiveWindow, BlockTarget } from './blockPolicy';
 import { blockTargetSchema } from './blockTarget';
 
-export const MAX_DAILY_LIMIT_MINUTES = 720;
+const MAX_DAILY_LIMIT_MINUTES = 720;
 
-const LIMIT_MESSAGE = `Enter a whole number of minutes from 1 to ${MAX_DAILY_LIMIT_MINUTES}`;
+export const LIMIT_MESSAGE = `Enter a whole number of minutes from 1 to ${MAX_DAILY_LIMIT_MINUTES}`;
 
 export const dailyLimitSchema = v.pipe(
-  v.number(LIMIT_MESSAGE),
-  v.integer(LIMIT_MESSAGE),
-  v.minValue(1, LIMIT_MESSAGE),
-  v.maxValue(MAX_DAILY_LIMIT_MINUTES, LIMIT_MESSAGE),
+  v.number(),
+  v.integer(),
+  v.minValue(1),
+  v.maxValue(MAX_DAILY_LIMIT_MINUTES),
 );
 
 export const activeDuringSchema = v.picklist(['always', 'focusOnly', 'schedule']);

@@ -20,12 +20,15 @@ export function useTargetStatuses(targets: readonly BlockTarget[]): TargetStatus
 
   useEffect(() => {
     let isCurrent = true;
+    let shownJson: string | null = null;
     const readStatuses = createSerialTask('Target status read', async () => {
       const results = await blockEnforcer.getTargetStatuses([...targets]);
       const entries = targets.flatMap((target, index) =>
         results[index] ? [[getTargetKey(target), results[index]] as const] : [],
       );
-      if (isCurrent) {
+      const json = JSON.stringify(entries);
+      if (isCurrent && json !== shownJson) {
+        shownJson = json;
         setStatuses(new Map(entries));
       }
     });

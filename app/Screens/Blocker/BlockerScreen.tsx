@@ -1,7 +1,26 @@
+import { ScrollScreen } from '@Components/Screen';
+import { SettingsButton } from '@Components/SettingsButton';
 import { TabHeader } from '@Components/TabHeader';
-import { Screen } from '@Components/Screen';
 import type { ReactElement } from 'react';
 
+import { ProfileSection } from './Components/ProfileSection';
+import { RuleSection } from './Components/RuleSection';
+import { StatusCard } from './Components/StatusCard';
+import { StrictModeRow } from './Components/StrictModeRow';
+
 export function BlockerScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Blocker" />}>{null}</Screen>;
+  return (
+    <ScrollScreen
+      header={
+        <TabHeader title="Blocker">
+          <SettingsButton />
+        </TabHeader>
+      }
+    >
+      <StatusCard />
+      <StrictModeRow />
+      <RuleSection />
+      <ProfileSection />
+    </ScrollScreen>
+  );
 }

@@ -1,13 +1,13 @@
 import { updateTask } from '@Domain/Planner/taskChanges';
 import { createTestRuntime, flushPromises } from '@test/createTestRuntime';
-import { buildProtectedTaskInput, buildRule, VIDEO_APP } from '@test/factories/blocker';
+import { buildProtectedTask, buildRule, VIDEO_APP } from '@test/factories/blocker';
 
 /** Plans a protected task from 10:00 to 11:00 on Tuesday 12 January. The time is 10:12. */
 function planProtectedTask(overrides = {}) {
   return createTestRuntime({
     arrange: ({ stores }) => {
       stores.blockRules.upsert(buildRule({ activeDuring: 'focusOnly' }));
-      stores.tasks.add(buildProtectedTaskInput(overrides));
+      stores.tasks.add(buildProtectedTask(overrides));
     },
   });
 }
@@ -75,7 +75,7 @@ describe('sending', () => {
     const app = await planProtectedTask();
     const setPolicy = jest.spyOn(app.device.blockEnforcer, 'setPolicy');
 
-    app.stores.tasks.add(buildProtectedTaskInput({ date: '2027-06-01' }));
+    app.stores.tasks.add(buildProtectedTask({ date: '2027-06-01' }));
     await app.advanceTime({ minutes: 5 });
 
     expect(setPolicy).not.toHaveBeenCalled();

@@ -1,0 +1,74 @@
+import { ListRow } from '@Components/ListRow';
+import { ProgressBar } from '@Components/ProgressBar';
+import { Switch } from '@Components/Switch';
+import type { ThemeColors } from '@Constants/theme';
+import { useTheme } from '@Contexts/ThemeContext';
+import type { BlockRule } from '@Domain/Blocker/blockRule';
+import { MS_PER_MINUTE } from '@Domain/Time/units';
+import { useRuleActions } from '@Hooks/Blocker/useGuardedSave';
+import { useTargetLabelLookup } from '@Hooks/Blocker/useTargetLabelLookup';
+import { useTimeFormatter } from '@Hooks/useTimeFormatter';
+import { useNavigation } from '@react-navigation/native';
+import { describeRule } from '@Utils/describeBlocking';
+import { formatMinutes } from '@Utils/formatDuration';
+import type { ReactElement } from 'react';
+
+const WARNING_FRACTION = 0.75;
+
+interface RuleRowProps {
+  rule: BlockRule;
+  /** Undefined until the enforcer has reported it. */
+  usedTodayMs: number | undefined;
+  needsUsageAccess: boolean;
+}
+
+function describeAllowance(usedMinutes: number, limitMinutes: number): string {
+  const limitText = formatMinutes(limitMinutes);
+  return usedMinutes >= limitMinutes
+    ? `Limit reached · ${formatMinutes(usedMinutes)} of ${limitText}`
+    : `${formatMinutes(limitMinutes - usedMinutes)} left of ${limitText}`;
+}
+
+function getUsageColor(colors: ThemeColors, usedFraction: number): string {
+  if (usedFraction >= 1) {
+    return colors.danger;
+  }
+  return usedFraction >= WARNING_FRACTION ? colors.warning : colors.accentText;
+}
+
+export function RuleRow({ rule, usedTodayMs, needsUsageAccess }: RuleRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const formatter = useTimeFormatter();
+  const { saveRule } = useRuleActions();
+  const label = useTargetLabelLookup()(rule.target);
+  const usedMinutes = Math.floor((usedTodayMs ?? 0) / MS_PER_MINUTE);
+  const isUsageKnown = rule.enabled && !needsUsageAccess && usedTodayMs !== undefined;
+  const usedFraction =
+    isUsageKnown && rule.dailyLimitMinutes !== null ? usedMinutes / rule.dailyLimitMinutes : null;
+
+  const description = describeRule(
+    rule,
+    formatter,
+    isUsageKnown ? (limitMinutes) => describeAllowance(usedMinutes, limitMinutes) : undefined,
+  );
+
+  return (
+    <ListRow
+      title={label}
+      subtitle={needsUsageAccess ? `${description} · Needs usage access` : description}
+      onPress={() => navigation.navigate('RuleEditor', { ruleId: rule.id })}
+      control={
+        <Switch
+          label={`${label} rule`}
+          value={rule.enabled}
+          onChange={(enabled) => saveRule({ ...rule, enabled })}
+        />
+      }
+    >
+      {usedFraction !== null && (
+        <ProgressBar progress={usedFraction} color={getUsageColor(colors, usedFraction)} />
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,69 @@
+import { Banner } from '@Components/Banner';
+import { Chip, ChipGroup } from '@Components/Chip';
+import { SectionHeader } from '@Components/SectionHeader';
+import { SegmentedControl } from '@Components/SegmentedControl';
+import { Text } from '@Components/Text';
+import { TextField } from '@Components/TextField';
+import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
+import { useNavigation } from '@react-navigation/native';
+import { formatMinutes } from '@Utils/formatDuration';
+import type { ReactElement } from 'react';
+
+import type { RuleFields } from '../Hooks/useRuleForm';
+
+const MODE_OPTIONS = [
+  { value: true, label: 'Daily limit' },
+  { value: false, label: 'Block completely' },
+];
+
+const PRESET_LIMIT_MINUTES = [10, 15, 30, 45, 60, 120];
+
+export function LimitFields({ values, errors, setField }: RuleFields): ReactElement {
+  const navigation = useNavigation();
+  const needsUsageAccess = useIsPermissionMissing('usage') && values.targetType === 'app';
+
+  return (
+    <>
+      <SectionHeader title="How" />
+      <SegmentedControl
+        label="How to block"
+        options={MODE_OPTIONS}
+        value={values.hasLimit}
+        onChange={(hasLimit) => setField('hasLimit', hasLimit)}
+      />
+      {values.hasLimit ? (
+        <>
+          <TextField
+            label="Minutes a day"
+            keyboardType="number-pad"
+            selectTextOnFocus
+            value={values.limitText}
+            onChangeText={(text) => setField('limitText', text)}
+            error={errors.limitText?.message}
+          />
+          <ChipGroup>
+            {PRESET_LIMIT_MINUTES.map((minutes) => (
+              <Chip
+                key={minutes}
+                label={formatMinutes(minutes)}
+                isSelected={Number(values.limitText) === minutes}
+                onPress={() => setField('limitText', String(minutes))}
+              />
+            ))}
+          </ChipGroup>
+          {needsUsageAccess && (
+            <Banner
+              tone="warning"
+              message="A daily limit needs usage access to count your time."
+              action={{ label: 'Allow', onPress: () => navigation.navigate('Permissions') }}
+            />
+          )}
+        </>
+      ) : (
+        <Text variant="detail" tone="secondary">
+          Blocked whenever this rule applies, however little you have used it.
+        </Text>
+      )}
+    </>
+  );
+}
