@@ -1,5 +1,6 @@
 """The declarative base and the connection pool."""
 
+import asyncio
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 from typing import Any, ClassVar
@@ -14,11 +15,8 @@ from evenhour.settings import DatabaseSettings
 
 # Each timeout is below the app's 10-second request timeout, so the app receives a 503.
 POOL_TIMEOUT_SECONDS = 8
-CONNECT_ARGUMENTS = {
-    "connect_timeout": 3,
-    "tcp_user_timeout": 5000,
-    "options": "-c statement_timeout=5000",
-}
+STATEMENT_TIMEOUT_MS = 5000
+CONNECT_ARGUMENTS = {"connect_timeout": 3, "tcp_user_timeout": 5000}
 
 
 class Base(DeclarativeBase):
@@ -40,19 +38,25 @@ def build_engine_url(database_url: PostgresDsn | str) -> URL:
 class Database:
     """One pool with two entry points: transactional sessions and single-statement reads."""
 
-    def __init__(self, settings: DatabaseSettings) -> None:
+    def __init__(
+        self, settings: DatabaseSettings, statement_timeout_ms: int = STATEMENT_TIMEOUT_MS
+    ) -> None:
+        options = f"-c statement_timeout={statement_timeout_ms}"
         self.engine = create_async_engine(
             build_engine_url(settings.database_url),
             isolation_level="AUTOCOMMIT",
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
-            connect_args=CONNECT_ARGUMENTS,
+            connect_args={**CONNECT_ARGUMENTS, "options": options},
             hide_parameters=True,
         )
         self.create_session = async_sessionmaker(
             self.engine.execution_options(isolation_level="READ COMMITTED"), expire_on_commit=False
         )
+        # The pool lets a new request overtake waiting ones, which starves some under load.
+        # A semaphore admits them in arrival order.
+        self._read_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
     async def fetch_rows(
         self, statement: Executable, parameters: Mapping[str, object] | None = None
@@ -72,5 +76,9 @@ class Database:
     async def _execute(
         self, statement: Executable, parameters: Mapping[str, object] | None
     ) -> Sequence[Row[*tuple[Any, ...]]]:
-        async with self.engine.connect() as connection:
+        async with (
+            asyncio.timeout(POOL_TIMEOUT_SECONDS),
+            self._read_semaphore,
+            self.engine.connect() as connection,
+        ):
             return (await connection.execute(statement, parameters)).all()

@@ -16,7 +16,7 @@ from evenhour.errors import STATUS_BY_CODE, ApiError, ErrorCode, ErrorResponse
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELD_COUNT = 10
-DATABASE_OUTAGE_ERRORS = (DatabaseError, PoolTimeoutError)
+DATABASE_OUTAGE_ERRORS = (DatabaseError, PoolTimeoutError, TimeoutError)
 CODE_BY_FRAMEWORK_STATUS = {
     404: ErrorCode.ROUTE_NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
@@ -48,7 +48,7 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
 
 async def handle_outage(_request: Request, error: Exception) -> JSONResponse:
     service_name = "PostgreSQL" if isinstance(error, DATABASE_OUTAGE_ERRORS) else "Redis"
-    logger.error("%s is unavailable: %s", service_name, error)
+    logger.error("%s is unavailable: %r", service_name, error)
     message = f"{service_name} is unavailable"
     return build_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, message))
 

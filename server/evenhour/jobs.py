@@ -20,6 +20,7 @@ from evenhour.shared_plans.tasks import delete_expired_plans
 ROLL_OVER_WEEK = "roll_over_week"
 DELETE_EXPIRED_RECORDS = "delete_expired_records"
 BROKER_TIMEOUT_SECONDS = 2
+JOB_STATEMENT_TIMEOUT_MS = 300_000
 
 Result = TypeVar("Result")
 
@@ -30,7 +31,7 @@ def run_with_session(
     """Run `job` in its own event loop. A pool cannot outlive its loop, so each run has its own."""
 
     async def run_job() -> Result:
-        database = Database(settings)
+        database = Database(settings, JOB_STATEMENT_TIMEOUT_MS)
         try:
             async with database.create_session() as session:
                 result = await job(session)

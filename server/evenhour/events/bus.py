@@ -6,7 +6,7 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, ValidationError
 from redis import RedisError
 from redis.asyncio import Redis
 
@@ -70,7 +70,7 @@ class EventBus:
         while True:
             try:
                 await self._read_channel()
-            except RedisError as error:
+            except (RedisError, ValidationError) as error:
                 logger.warning("The event subscription failed and will be retried: %s", error)
                 await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 

@@ -1,5 +1,4 @@
 import asyncio
-from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
@@ -21,18 +20,17 @@ router = APIRouter()
 async def stream_events(websocket: WebSocket, resources: ResourcesDep) -> None:
     """The token arrives in the first message, because proxies log URLs."""
     await websocket.accept()
-    with suppress(WebSocketDisconnect):
-        try:
-            token = await receive_token(websocket)
-        except (TimeoutError, ValidationError):
-            await websocket.close(status.WS_1008_POLICY_VIOLATION)
-            return
-        sender = asyncio.create_task(send_events(websocket, resources, token))
-        try:
+    try:
+        token = await receive_token(websocket)
+        async with asyncio.TaskGroup() as tasks:
+            tasks.create_task(send_events(websocket, resources, token))
+            # Later messages are ignored; receiving them detects the disconnection.
             while True:
                 await receive_text(websocket)
-        finally:
-            sender.cancel()
+    except* (TimeoutError, ValidationError):
+        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+    except* WebSocketDisconnect:
+        pass
 
 
 async def receive_text(websocket: WebSocket) -> str:
@@ -51,14 +49,13 @@ async def receive_token(websocket: WebSocket) -> str:
 async def send_events(websocket: WebSocket, resources: Resources, token: str) -> None:
     """Forward events, checking `token` before each so that a revoked session receives none."""
     secret_key = resources.settings.secret_key
-    with suppress(WebSocketDisconnect):
-        try:
-            with resources.events.subscribe(decode_token(token, secret_key).user_id) as queue:
-                while True:
-                    event = await queue.get()
-                    await authenticate_token(resources.database, secret_key, token)
-                    await websocket.send_text(event.model_dump_json(by_alias=True))
-        except UnauthenticatedError:
-            await websocket.close(CLOSE_UNAUTHENTICATED)
-        except DATABASE_OUTAGE_ERRORS:
-            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+    try:
+        with resources.events.subscribe(decode_token(token, secret_key).user_id) as queue:
+            while True:
+                event = await queue.get()
+                await authenticate_token(resources.database, secret_key, token)
+                await websocket.send_text(event.model_dump_json(by_alias=True))
+    except UnauthenticatedError:
+        await websocket.close(CLOSE_UNAUTHENTICATED)
+    except DATABASE_OUTAGE_ERRORS:
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)

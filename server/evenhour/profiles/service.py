@@ -12,7 +12,7 @@ from evenhour.events.recipients import list_contact_ids
 from evenhour.events.schemas import GROUPS_CHANGED, PARTNERS_CHANGED, PLANS_CHANGED
 from evenhour.groups.service import leave_all_groups
 from evenhour.leaderboard.models import FocusTotal
-from evenhour.partners.models import OPEN_STATUSES
+from evenhour.partners.models import OPEN_STATUSES, Partnership, involves_user
 from evenhour.profiles.locks import lock_user
 from evenhour.profiles.models import User
 from evenhour.profiles.schemas import Profile, ProfileUpdate
@@ -49,10 +49,12 @@ async def replace_partner_code(session: AsyncSession, user_id: UUID) -> Profile:
 
 
 async def delete_account(session: AsyncSession, events: EventBus, user_id: UUID) -> None:
-    """Delete the user. Foreign keys cascade to sessions, totals, partnerships and plans."""
+    """Delete the user. Foreign keys cascade to sessions, totals and plans."""
     user = await lock_user(session, user_id)
     contact_ids = await list_contact_ids(session, user_id, *OPEN_STATUSES)
     await leave_all_groups(session, user_id)
+    # Partnerships are locked before their plans, as in `end_partnership`, to avoid a deadlock.
+    await session.execute(delete(Partnership).where(involves_user(user_id)))
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     await session.delete(user)
     await session.commit()

@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.events import open_event_stream, receive_event
+from tests.support.events import (
+    connect_websocket,
+    open_event_stream,
+    receive_close_code,
+    receive_event,
+    send_token,
+)
 from tests.support.factory import get_error, post_recording
 from tests.support.servers import TcpProxy
 
@@ -41,6 +47,24 @@ def test_answers_503_without_postgres(user, postgres_proxy, path):
     postgres_proxy.stop()
 
     assert get_error(user.get(path)) == UNAVAILABLE_ERROR
+
+
+def test_answers_503_when_a_read_times_out(user, engine, monkeypatch):
+    monkeypatch.setattr("evenhour.database.POOL_TIMEOUT_SECONDS", 0.2)
+
+    with engine.begin() as connection:
+        connection.exec_driver_sql("LOCK TABLE auth_sessions")
+
+        assert get_error(user.get("/profile")) == UNAVAILABLE_ERROR
+
+
+def test_websocket_asks_for_a_reconnection_without_postgres(user, postgres_proxy):
+    postgres_proxy.stop()
+
+    with connect_websocket(user.client) as websocket:
+        send_token(websocket, user.token)
+
+        assert receive_close_code(websocket) == 1013
 
 
 def test_voice_works_without_postgres(user, postgres_proxy):

@@ -3,13 +3,18 @@ from contextlib import ExitStack
 import httpx
 import pytest
 from sqlalchemy import delete
-from websockets import ConnectionClosed
 
 from dev.processes import run_api_process
 from evenhour.events.bus import EventQueue, enqueue_event
 from evenhour.events.schemas import GROUPS_CHANGED, ReadyEvent
 from evenhour.models import AuthSession
-from tests.support.events import connect_websocket, open_event_stream, receive_event, send_token
+from tests.support.events import (
+    connect_websocket,
+    open_event_stream,
+    receive_close_code,
+    receive_event,
+    send_token,
+)
 from tests.support.factory import build_plan
 
 
@@ -25,12 +30,6 @@ def websocket(user, second_process_client):
     """The events of `user`, from another process than the one that handles the requests."""
     with open_event_stream(user.with_client(second_process_client)) as websocket:
         yield websocket
-
-
-def receive_close_code(websocket):
-    with pytest.raises(ConnectionClosed) as closure:
-        receive_event(websocket)
-    return closure.value.rcvd.code
 
 
 def test_group_members_upload_changes_the_leaderboard(factory, user, other_user, websocket):
@@ -131,9 +130,10 @@ def test_unannounced_revocation_stops_events(factory, user, other_user, websocke
     assert receive_close_code(websocket) == 4401
 
 
-def test_invalid_token_closes_the_websocket(client):
+@pytest.mark.parametrize("token", ["", "invalid", "é.é.é"])
+def test_invalid_token_closes_the_websocket(client, token):
     with connect_websocket(client) as websocket:
-        send_token(websocket, "invalid")
+        send_token(websocket, token)
 
         assert receive_close_code(websocket) == 4401
 

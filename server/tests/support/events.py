@@ -1,6 +1,8 @@
 import json
 from contextlib import contextmanager
 
+import pytest
+from websockets import ConnectionClosed
 from websockets.sync.client import connect
 
 RECEIVE_TIMEOUT_SECONDS = 15
@@ -16,6 +18,12 @@ def send_token(websocket, token):
 
 def receive_event(websocket):
     return json.loads(websocket.recv(RECEIVE_TIMEOUT_SECONDS))
+
+
+def receive_close_code(websocket):
+    with pytest.raises(ConnectionClosed) as closure:
+        receive_event(websocket)
+    return closure.value.rcvd.code
 
 
 @contextmanager
