@@ -25,7 +25,7 @@ import { createDeviceWallpaper } from './Wallpaper/createDeviceWallpaper';
 export function createDeviceServices(): AppServices {
   const clock = createDeviceClock();
   const lifecycle = createDeviceLifecycle();
-  const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__);
+  const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL as string | undefined, __DEV__);
 
   return {
     ...createDeviceOnlineServices({ apiUrl, clock, lifecycle }),

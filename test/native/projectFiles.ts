@@ -23,10 +23,16 @@ export function listCaptures(text: string, pattern: RegExp) {
 
 /** Runs the Expo CLI offline and outside Jest's `test` mode. */
 export function runExpo(projectDirectory: string, cliArguments: string[]) {
-  const { NODE_ENV, JEST_WORKER_ID, ...environment } = process.env;
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
     cwd: projectDirectory,
-    env: { ...environment, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      NODE_ENV: undefined,
+      JEST_WORKER_ID: undefined,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
     stdio: 'pipe',
   });
 }
