@@ -1,20 +1,18 @@
 import { FONT_FAMILIES } from '@Constants/typography';
-import { SheetInputContext } from '@Contexts/SheetInputContext';
 import { useTheme } from '@Contexts/ThemeContext';
-import { type ReactElement, type Ref, use } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 export interface BaseTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** An undecorated input in the theme's font and colours. It also works inside a Sheet. */
+/** An undecorated input in the theme's font and colours. */
 export function BaseTextInput({ style, ...inputProps }: BaseTextInputProps): ReactElement {
   const { colors } = useTheme();
-  const input = use(SheetInputContext) ?? { Component: TextInput };
 
   return (
-    <input.Component
+    <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accentText}
       selectionHandleColor={colors.accentText}

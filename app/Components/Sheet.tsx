@@ -1,22 +1,20 @@
 import { DURATION_MS, MIN_TOUCH_TARGET, RADIUS, SCREEN_MARGIN, SPACING } from '@Constants/layout';
-import { SheetInputContext } from '@Contexts/SheetInputContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
-  BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { Overlay } from './Overlay/Overlay';
 import { Text } from './Text';
 
 const MAX_WIDTH = 560;
-const SHEET_INPUT = { Component: BottomSheetTextInput };
 const ANIMATION_CONFIG = { duration: DURATION_MS.long };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -86,12 +84,12 @@ function SheetLayer({
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const content = (
-    <SheetInputContext value={SHEET_INPUT}>
+    <>
       {title ? <SheetHeader title={title} subtitle={subtitle} action={action} /> : null}
       {children}
-    </SheetInputContext>
+    </>
   );
 
   return (
@@ -107,37 +105,39 @@ function SheetLayer({
           style={styles.fill}
         />
       </Animated.View>
-      <View style={styles.column}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={ANIMATION_CONFIG}
-          backgroundComponent={SheetBackground}
-          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textSecondary }]}
-          topInset={insets.top + SPACING.lg}
-          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-          enableDynamicSizing={!isFullHeight}
-          maxDynamicContentSize={maxHeightRatio && frame.height * maxHeightRatio}
-          enableContentPanningGesture={isContentDraggable}
-          enablePanDownToClose
-          enableBlurKeyboardOnGesture
-          keyboardBlurBehavior="restore"
-          onClose={onClose}
-        >
-          {isFullHeight ? (
-            <View style={[styles.content, styles.fill, { paddingBottom: insets.bottom }]}>
-              {content}
-            </View>
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
+      {/* Shrinking the container keeps any input above the keyboard, as `adjustResize` would. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View style={styles.container}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={ANIMATION_CONFIG}
+            backgroundComponent={SheetBackground}
+            handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textSecondary }]}
+            topInset={insets.top + SPACING.lg}
+            snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+            enableDynamicSizing={!isFullHeight}
+            maxDynamicContentSize={maxHeightRatio && height * maxHeightRatio}
+            enableContentPanningGesture={isContentDraggable}
+            enablePanDownToClose
+            enableBlurKeyboardOnGesture
+            onClose={onClose}
+          >
+            {isFullHeight ? (
+              <View style={[styles.content, styles.fill, { paddingBottom: insets.bottom }]}>
                 {content}
               </View>
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </View>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
+                  {content}
+                </View>
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
     </>
   );
 }
@@ -158,7 +158,7 @@ export function Sheet({ isBackdropDimmed = true, ...sheetProps }: SheetProps): R
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: {
+  container: {
     flex: 1,
     width: '100%',
     maxWidth: MAX_WIDTH,

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useDialog } from './useDialog';
 
 /**
- * Asks before Back closes a screen while `hasChanges` is true. The Home event is never held up.
+ * Asks before Back closes a screen while `hasChanges` is true. The Home event never asks.
  * Returns the function that closes the screen without asking, for use after a save or a delete.
  */
 export function useDiscardGuard(hasChanges: boolean): () => void {

@@ -1,6 +1,6 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 export function useIsLandscape(): boolean {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   return width > height;
 }

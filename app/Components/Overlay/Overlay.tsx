@@ -44,7 +44,7 @@ export function Overlay({ isModal, onClose, children }: OverlayProps): ReactElem
     <Portal>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+          <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
             {children}
           </View>
         </NavigationRouteContext>

@@ -10,8 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Shield from 'lucide-react-native/icons/shield';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TabBarItem } from './TabBarItem';
 import { TabBarShape } from './TabBarShape';
@@ -26,7 +25,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   const { isCompact, addButtonSize, overhang, barHeight } = useTabBarMetrics();
   const focusedRoute = state.routes[state.index];
   const paddingHorizontal = Math.max(insets.left, insets.right) + SPACING.xs;
