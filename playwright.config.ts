@@ -3,38 +3,35 @@ import path from 'node:path';
 
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
-import { API_URL, PREVIEW_URL } from './e2e/support/addresses';
-
-const { CHROMIUM_PATH, E2E_API_PORT, E2E_PREVIEW_PORT, E2E_PREVIEW_URL, PATH } = process.env;
-const { TEST_DATABASE_URL, TEST_REDIS_URL } = process.env;
+import { API_URL, findVariable, getVariable, PREVIEW_URL } from './e2e/support/environment';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Without a result, Playwright uses the browser that `npx playwright install` downloads. */
 function findChromium(): string | undefined {
-  return String(PATH)
+  return getVariable('PATH')
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
 }
 
-const SERVERS: PlaywrightTestConfig['webServer'] = [
+const listServers = (): PlaywrightTestConfig['webServer'] => [
   {
     name: 'server',
     command: 'poetry run python -m dev --reset',
     cwd: 'server',
     url: `${API_URL}/health`,
     env: {
-      API_PORT: `${E2E_API_PORT}`,
-      DATABASE_URL: `${TEST_DATABASE_URL}_e2e`,
-      REDIS_URL: `${TEST_REDIS_URL}`,
+      API_PORT: getVariable('E2E_API_PORT'),
+      DATABASE_URL: `${getVariable('TEST_DATABASE_URL')}_e2e`,
+      REDIS_URL: getVariable('TEST_REDIS_URL'),
     },
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
     timeout: 120_000,
   },
   {
     name: 'preview',
-    command: `expo export --platform web --output-dir dist dev && expo serve --port ${E2E_PREVIEW_PORT} dev/dist`,
+    command: `expo export --platform web --output-dir dist dev && expo serve --port ${getVariable('E2E_PREVIEW_PORT')} dev/dist`,
     url: PREVIEW_URL,
     env: { EXPO_OFFLINE: '1' },
     timeout: 600_000,
@@ -43,7 +40,7 @@ const SERVERS: PlaywrightTestConfig['webServer'] = [
 
 export default defineConfig({
   fullyParallel: true,
-  forbidOnly: Boolean(process.env.CI),
+  forbidOnly: findVariable('CI') !== undefined,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -55,11 +52,11 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: findVariable('CHROMIUM_PATH') ?? findChromium() },
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testIgnore: 'e2e/screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
   ],
-  webServer: E2E_PREVIEW_URL === undefined ? SERVERS : undefined,
+  webServer: findVariable('E2E_PREVIEW_URL') === undefined ? listServers() : undefined,
 });

@@ -1,10 +1,10 @@
+import { convertToMs, type Duration } from '@dev/duration';
 import type { NavigateArguments } from '@dev/navigateTo';
 import { createSetupPath, type PhoneSetup } from '@dev/Simulator/phoneSetup';
 import type { Simulator } from '@dev/Simulator/simulator';
-import { convertToMs, type Duration } from '@dev/duration';
 import type { Locator } from '@playwright/test';
 
-import { API_URL } from './addresses';
+import { API_URL } from './environment';
 import { Touch } from './Touch';
 
 const START_TIMEOUT_MS = 100_000;
