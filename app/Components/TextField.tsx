@@ -3,10 +3,7 @@ import { FONT_FAMILIES } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native';
-import {
-  TextInput as PaperTextInput,
-  type TextInputProps as PaperTextInputProps,
-} from 'react-native-paper';
+import { TextInput as PaperTextInput } from 'react-native-paper';
 
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
 import { Text } from './Text';
@@ -38,7 +35,6 @@ export function TextField({
   hint,
   style,
   inputStyle,
-  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
@@ -53,7 +49,6 @@ export function TextField({
       )}
       <PaperTextInput
         {...inputProps}
-        ref={ref as PaperTextInputProps['ref']}
         mode="outlined"
         aria-label={label}
         error={Boolean(error)}
