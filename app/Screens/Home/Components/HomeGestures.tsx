@@ -1,0 +1,52 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { getSwipeDirection } from '../getSwipeDirection';
+import type { HomeActions } from '../Hooks/useHomeActions';
+
+const PAN_ACTIVATION_DISTANCE = 16;
+const LONG_PRESS_DURATION_MS = 450;
+
+interface HomeGesturesProps {
+  actions: HomeActions;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** An active gesture cancels the press of the control beneath it, so it can start anywhere. */
+export function HomeGestures({ actions, style, children }: HomeGesturesProps): ReactElement {
+  const gesture = useMemo(() => {
+    const swipeActions = {
+      up: actions.openAppList,
+      right: actions.openWidgetPanel,
+      down: actions.openNotificationShade,
+      left: undefined,
+    };
+    const swipe = Gesture.Pan()
+      .withTestId('homeSwipe')
+      .runOnJS(true)
+      .minDistance(PAN_ACTIVATION_DISTANCE)
+      .onEnd((event, isCompleted) => {
+        // Android cancels the touch when its own edge gesture takes over.
+        const direction = isCompleted ? getSwipeDirection(event) : null;
+        if (direction !== null) {
+          swipeActions[direction]?.();
+        }
+      });
+    const longPress = Gesture.LongPress()
+      .withTestId('homeLongPress')
+      .runOnJS(true)
+      .minDuration(LONG_PRESS_DURATION_MS)
+      .onStart(() => actions.openHomeSettings());
+    return Gesture.Race(swipe, longPress);
+  }, [actions]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={style}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
