@@ -8,7 +8,8 @@ export type AdjustmentMode = 'move' | 'resize';
 
 function snapAndClamp(minute: number, min: number, max: number): number {
   'worklet';
-  return Math.min(max, Math.max(min, Math.round(minute / STEP_MINUTES) * STEP_MINUTES));
+  const step = Math.max(Math.ceil(min / STEP_MINUTES), Math.round(minute / STEP_MINUTES));
+  return Math.min(Math.floor(max / STEP_MINUTES), step) * STEP_MINUTES;
 }
 
 /** Returns the minute that a drag in `mode` changes: the start of a move, the end of a resize. */

@@ -1,7 +1,45 @@
 import { BackHeader } from '@Components/BackHeader';
-import { Screen } from '@Components/Screen';
-import type { ReactElement } from 'react';
+import { EmptyState } from '@Components/EmptyState';
+import { ScrollScreen } from '@Components/Screen';
+import type { IsoDate } from '@Domain/Time/types';
+import { useTasksOnDate } from '@Hooks/Planner/useTasks';
+import { useRouteParams } from '@Hooks/useRouteParams';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { TaskForm } from './Components/TaskForm';
+
+function StoredTaskEditor({ taskId, date }: { taskId: string; date: IsoDate }): ReactElement {
+  const navigation = useNavigation();
+  const currentTask = useTasksOnDate(date).find(({ id }) => id === taskId);
+  // The form stays on screen while it closes after a deletion or a move to another date.
+  const [initialTask] = useState(currentTask);
+  const task = currentTask ?? initialTask;
+
+  if (task !== undefined) {
+    return <TaskForm task={task} prefill={{}} />;
+  }
+  return (
+    <ScrollScreen header={<BackHeader />}>
+      <EmptyState
+        illustration="search"
+        title="This task is no longer here"
+        message="It was deleted or moved to another day."
+        action={{
+          label: 'Open the planner',
+          onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Plan' })),
+        }}
+      />
+    </ScrollScreen>
+  );
+}
 
 export function TaskEditorScreen(): ReactElement {
-  return <Screen header={<BackHeader title="TaskEditor" />}>{null}</Screen>;
+  const params = useRouteParams<'TaskEditor'>();
+
+  return params && 'taskId' in params ? (
+    <StoredTaskEditor key={params.taskId} taskId={params.taskId} date={params.date} />
+  ) : (
+    <TaskForm task={null} prefill={params?.prefill ?? {}} />
+  );
 }

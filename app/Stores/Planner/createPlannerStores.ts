@@ -1,12 +1,11 @@
-import type { StoredList } from '@Stores/Database/storeTypes';
 import type { StoreDependencies } from '@Stores/storeDependencies';
 
-import { createTaskDraftStore, type TaskDraft } from './taskDraftStore';
+import { createTaskDraftStore, type TaskDraftStore } from './taskDraftStore';
 import { createTaskStore, type TaskStore } from './taskStore';
 
 export interface PlannerStores {
   tasks: TaskStore;
-  taskDrafts: StoredList<TaskDraft>;
+  taskDrafts: TaskDraftStore;
 }
 
 export function createPlannerStores(dependencies: StoreDependencies): PlannerStores {

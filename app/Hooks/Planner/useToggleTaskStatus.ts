@@ -1,0 +1,21 @@
+import { useServices } from '@Contexts/RuntimeContext';
+import type { Task } from '@Domain/Planner/task';
+import { updateTask } from '@Domain/Planner/taskChanges';
+
+import { useChangePlan } from './useChangePlan';
+
+/** Returns the function that gives a task `status`, or plans it again if it has that status. */
+export function useToggleTaskStatus(): (task: Task, status: 'done' | 'skipped') => Promise<void> {
+  const { haptics } = useServices();
+  const changePlan = useChangePlan();
+
+  return async (task, status) => {
+    const nextStatus = task.status === status ? 'planned' : status;
+    const isStored = await changePlan((_, { nowMs }) =>
+      updateTask(task, { status: nextStatus }, nowMs),
+    );
+    if (isStored && nextStatus === 'done') {
+      haptics.play('success');
+    }
+  };
+}

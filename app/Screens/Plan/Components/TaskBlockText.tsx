@@ -1,0 +1,91 @@
+import { Icon, type IconSource } from '@Components/Icon';
+import { Text } from '@Components/Text';
+import { SPACING } from '@Constants/layout';
+import { TYPE_SCALE } from '@Constants/typography';
+import { CATEGORY_LABELS } from '@Domain/Planner/category';
+import { getEndMinute } from '@Domain/Planner/task';
+import type { BlockLayout } from '@Domain/Planner/timelineLayout';
+import { useTimeFormatter } from '@Hooks/useTimeFormatter';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Shield from 'lucide-react-native/icons/shield';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { listTaskMarks, type TaskMark, type TaskMarkType } from '../describeTask';
+import { useTimelineMetrics } from '../Hooks/useTimelineMetrics';
+
+const MARK_ICONS: Record<TaskMarkType, IconSource> = {
+  overlap: TriangleAlert,
+  carried: CornerDownRight,
+  skipped: CircleSlash,
+  repeat: Repeat,
+  protected: Shield,
+};
+
+/** These marks are written out in place of the time range. The others are icons only. */
+const WRITTEN_MARK_TYPES: TaskMarkType[] = ['skipped', 'overlap', 'carried'];
+
+/** The height of one title line with the detail line, at a font scale of 1. */
+const TWO_LINE_HEIGHT = 50;
+const MAX_TITLE_LINE_COUNT = 3;
+
+export function TaskBlockText({ block, color }: { block: BlockLayout; color: string }): ReactElement {
+  const { task } = block;
+  const formatter = useTimeFormatter();
+  const { fontScale } = useTimelineMetrics();
+  const marks = listTaskMarks(block, formatter);
+  const spareHeight = block.uncoveredHeight / fontScale - TWO_LINE_HEIGHT;
+  const extraLineCount = Math.max(0, Math.floor(spareHeight / TYPE_SCALE.body.lineHeight));
+
+  const renderIcon = ({ type }: TaskMark): ReactElement => (
+    <Icon key={type} icon={MARK_ICONS[type]} size={14} color={color} />
+  );
+  const title = (
+    <Text
+      weight="semibold"
+      tone={task.status === 'planned' ? 'primary' : 'secondary'}
+      numberOfLines={Math.min(MAX_TITLE_LINE_COUNT, 1 + extraLineCount)}
+      style={[styles.shrink, task.status === 'done' && styles.done]}
+    >
+      {task.title}
+    </Text>
+  );
+
+  if (spareHeight < 0) {
+    return (
+      <View style={[styles.line, { marginTop: 5 * fontScale }]}>
+        {title}
+        {block.insetFraction === 0 && (
+          <Text variant="detail" color={color}>
+            {formatter.formatTime(task.startMinute)}
+          </Text>
+        )}
+        {marks.map(renderIcon)}
+      </View>
+    );
+  }
+
+  const writtenMark = marks.find(({ type }) => WRITTEN_MARK_TYPES.includes(type));
+  const timeRange = formatter.formatTimeRange(task.startMinute, getEndMinute(task));
+  return (
+    <View style={{ marginTop: 5 * fontScale }}>
+      {title}
+      <View style={styles.line}>
+        {writtenMark && renderIcon(writtenMark)}
+        <Text variant="detail" color={color} numberOfLines={1} style={styles.shrink}>
+          {writtenMark?.label ?? `${timeRange} · ${CATEGORY_LABELS[task.category]}`}
+        </Text>
+        {marks.filter((mark) => mark !== writtenMark).map(renderIcon)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  shrink: { flexShrink: 1 },
+  done: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,84 @@
+import { Text } from '@Components/Text';
+import { RADIUS, SCREEN_MARGIN } from '@Constants/layout';
+import { useTheme } from '@Contexts/ThemeContext';
+import { getOffsetAtMinute, type TimeScale } from '@Domain/Planner/timelineLayout';
+import type { IsoDate } from '@Domain/Time/types';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@Domain/Time/units';
+import { useTimeFormatter } from '@Hooks/useTimeFormatter';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { MAX_TIME_LABEL_SCALE, useTimelineMetrics } from '../Hooks/useTimelineMetrics';
+
+const SLOT_MINUTES = 30;
+const SLOT_START_MINUTES = Array.from(
+  { length: MINUTES_PER_DAY / SLOT_MINUTES },
+  (_, index) => index * SLOT_MINUTES,
+);
+const HOURS = Array.from({ length: MINUTES_PER_DAY / MINUTES_PER_HOUR + 1 }, (_, hour) => hour);
+const HOUR_ROW_HEIGHT = 20;
+
+/** The hour lines, and the half-hour slots whose tap starts a new task. */
+export function TimelineGrid({ date, scale }: { date: IsoDate; scale: TimeScale }): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const formatter = useTimeFormatter();
+  const { gutterWidth } = useTimelineMetrics();
+
+  return (
+    <>
+      {HOURS.map((hour) => (
+        <View
+          key={hour}
+          aria-hidden
+          style={[styles.hour, { top: getOffsetAtMinute(scale, hour * MINUTES_PER_HOUR) }]}
+        >
+          <Text
+            variant="caption"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_TIME_LABEL_SCALE}
+            style={{ width: gutterWidth - SCREEN_MARGIN }}
+          >
+            {formatter.formatHour(hour)}
+          </Text>
+          <View style={[styles.line, { backgroundColor: colors.divider }]} />
+        </View>
+      ))}
+      {SLOT_START_MINUTES.map((startMinute) => {
+        const top = getOffsetAtMinute(scale, startMinute);
+        const height = getOffsetAtMinute(scale, startMinute + SLOT_MINUTES) - top;
+        return (
+          <Pressable
+            key={startMinute}
+            role="button"
+            aria-label={`Add a task at ${formatter.formatTime(startMinute)}`}
+            // A screen reader gets one stop an hour.
+            aria-hidden={startMinute % MINUTES_PER_HOUR !== 0}
+            hitSlop={{ left: gutterWidth }}
+            onPress={() => navigation.navigate('TaskEditor', { prefill: { date, startMinute } })}
+            style={({ pressed }) => [
+              styles.slot,
+              { top, height, left: gutterWidth },
+              pressed && { backgroundColor: colors.surface },
+            ]}
+          />
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hour: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    height: HOUR_ROW_HEIGHT,
+    marginTop: -HOUR_ROW_HEIGHT / 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  line: { flex: 1, height: 1 },
+  slot: { position: 'absolute', right: SCREEN_MARGIN, borderRadius: RADIUS.block },
+});
