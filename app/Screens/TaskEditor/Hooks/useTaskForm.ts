@@ -2,9 +2,9 @@ import { useServices, useStores } from '@Contexts/RuntimeContext';
 import { type Task, type TaskInput, taskInputSchema, toTaskInput } from '@Domain/Planner/task';
 import { createInitialInput, getChangedFields } from '@Domain/Planner/taskForm';
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation } from '@react-navigation/native';
 import type { AppStores } from '@Stores/createAppStores';
 import type { TaskDraft } from '@Stores/Planner/taskDraftStore';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
