@@ -53,7 +53,8 @@ export function getDurationUntil(startMinute: number, endMinute: number): number
 export function getChangedFields(baseline: TaskInput, input: TaskInput): Partial<TaskInput> {
   return Object.fromEntries(
     Object.entries(input).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseline[name as keyof TaskInput]),
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(baseline[name as keyof TaskInput]),
     ),
   );
 }

@@ -32,7 +32,13 @@ const WRITTEN_MARK_TYPES: TaskMarkType[] = ['skipped', 'overlap', 'carried'];
 const TWO_LINE_HEIGHT = 50;
 const MAX_TITLE_LINE_COUNT = 3;
 
-export function TaskBlockText({ block, color }: { block: BlockLayout; color: string }): ReactElement {
+export function TaskBlockText({
+  block,
+  color,
+}: {
+  block: BlockLayout;
+  color: string;
+}): ReactElement {
   const { task } = block;
   const formatter = useTimeFormatter();
   const { fontScale } = useTimelineMetrics();

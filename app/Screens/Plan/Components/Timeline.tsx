@@ -56,7 +56,7 @@ export function Timeline({ date }: { date: IsoDate }): ReactElement {
 
   const firstStartMinute = tasks[0]?.startMinute ?? DEFAULT_START_MINUTE;
   const initialMinute = isToday ? clock.getState().minute : firstStartMinute;
-  const scroll = useTimelineScroll(blocks, getOffsetAtMinute(scale, initialMinute));
+  const scroll = useTimelineScroll({ scale, blocks }, initialMinute);
   const adjustTask = useAdjustTask();
   const drag = useTimelineDrag(scale, scroll, adjustTask);
   const { ref: scrollRef, onScroll, onLayout } = scroll;

@@ -1,5 +1,6 @@
 import { Text } from '@Components/Text';
 import { RADIUS, SCREEN_MARGIN } from '@Constants/layout';
+import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { getOffsetAtMinute, type TimeScale } from '@Domain/Planner/timelineLayout';
 import type { IsoDate } from '@Domain/Time/types';
@@ -8,6 +9,7 @@ import { useTimeFormatter } from '@Hooks/useTimeFormatter';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { MAX_TIME_LABEL_SCALE, useTimelineMetrics } from '../Hooks/useTimelineMetrics';
 
@@ -25,6 +27,12 @@ export function TimelineGrid({ date, scale }: { date: IsoDate; scale: TimeScale 
   const { colors } = useTheme();
   const formatter = useTimeFormatter();
   const { gutterWidth } = useTimelineMetrics();
+  const hourUnderNowMarker = useStore(useStores().clock, (now) => {
+    const hour = Math.round(now.minute / MINUTES_PER_HOUR);
+    const distance =
+      getOffsetAtMinute(scale, now.minute) - getOffsetAtMinute(scale, hour * MINUTES_PER_HOUR);
+    return now.date === date && Math.abs(distance) < HOUR_ROW_HEIGHT ? hour : null;
+  });
 
   return (
     <>
@@ -40,7 +48,7 @@ export function TimelineGrid({ date, scale }: { date: IsoDate; scale: TimeScale 
             maxFontSizeMultiplier={MAX_TIME_LABEL_SCALE}
             style={{ width: gutterWidth - SCREEN_MARGIN }}
           >
-            {formatter.formatHour(hour)}
+            {hour !== hourUnderNowMarker && formatter.formatHour(hour)}
           </Text>
           <View style={[styles.line, { backgroundColor: colors.divider }]} />
         </View>

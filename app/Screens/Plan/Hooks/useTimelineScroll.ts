@@ -1,4 +1,9 @@
-import type { BlockLayout } from '@Domain/Planner/timelineLayout';
+import {
+  getMinuteAtOffset,
+  getOffsetAtMinute,
+  type TimelineLayout,
+} from '@Domain/Planner/timelineLayout';
+import { MINUTES_PER_HOUR } from '@Domain/Time/units';
 import { useBottomClearance } from '@Hooks/useBottomClearance';
 import { useEffect, useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
@@ -27,8 +32,11 @@ export interface TimelineScroll {
   onLayout(event: LayoutChangeEvent): void;
 }
 
-/** Opens the timeline at `initialOffset`, and scrolls to a block that is added out of view. */
-export function useTimelineScroll(blocks: BlockLayout[], initialOffset: number): TimelineScroll {
+/** Opens the timeline at `initialMinute`, and scrolls to a block that is added out of view. */
+export function useTimelineScroll(
+  { scale, blocks }: TimelineLayout,
+  initialMinute: number,
+): TimelineScroll {
   const bottomClearance = useBottomClearance();
   const ref = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
@@ -42,7 +50,10 @@ export function useTimelineScroll(blocks: BlockLayout[], initialOffset: number):
     visibleHeight.set(height);
     if (!isPositioned.current && height > 0) {
       isPositioned.current = true;
-      ref.current?.scrollTo({ y: initialOffset - height * ANCHOR_FRACTION, animated: false });
+      const topOffset = getOffsetAtMinute(scale, initialMinute) - height * ANCHOR_FRACTION;
+      const topHour = Math.round(getMinuteAtOffset(scale, topOffset) / MINUTES_PER_HOUR);
+      const y = getOffsetAtMinute(scale, topHour * MINUTES_PER_HOUR);
+      ref.current?.scrollTo({ y, animated: false });
     }
   }
 

@@ -60,8 +60,8 @@ export function RepeatField({ input, color, onChange }: FieldProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  // Seven 48 dp targets need more than the content width of a 360 dp screen.
-  row: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -SPACING.sm },
+  // The negative margin cancels the part of the outer targets that is outside their circles.
+  row: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -SPACING.xs },
   target: { flex: 1, alignItems: 'center' },
   day: {
     width: 42,

@@ -1,4 +1,9 @@
-import { deleteTaskInScope, editTask, listEditScopes, type SeriesScope } from '@Domain/Planner/seriesChanges';
+import {
+  deleteTaskInScope,
+  editTask,
+  listEditScopes,
+  type SeriesScope,
+} from '@Domain/Planner/seriesChanges';
 import type { Task, TaskInput } from '@Domain/Planner/task';
 import { addTask } from '@Domain/Planner/taskChanges';
 import { useChangePlan } from '@Hooks/Planner/useChangePlan';

@@ -23,7 +23,11 @@ interface TaskFormState {
   discardDraft(): void;
 }
 
-function getFormStart(stores: AppStores, task: Task | null, prefill: Partial<TaskInput>): FormStart {
+function getFormStart(
+  stores: AppStores,
+  task: Task | null,
+  prefill: Partial<TaskInput>,
+): FormStart {
   if (task !== null) {
     const baseline = toTaskInput(task);
     const draft = stores.taskDrafts.findLatest(task.id);
@@ -64,6 +68,8 @@ export function useTaskForm(task: Task | null, prefill: Partial<TaskInput>): Tas
     defaultValues: initialInput,
     resolver: valibotResolver(taskInputSchema),
     mode: 'onChange',
+    // Otherwise the resolver stops at an invalid title, before it checks the end time.
+    criteriaMode: 'all',
   });
   const input = useWatch({ control: form.control }) as TaskInput;
   const hasChanges = Object.keys(getChangedFields(baseline, input)).length > 0;
