@@ -52,3 +52,11 @@ test.describe('in a desktop window', () => {
     await expect(page.getByTitle('Phone')).toHaveCSS('width', '844px');
   });
 });
+
+test('sends no click after a long press', async ({ phone, page }) => {
+  await phone.open({ route: ['Settings'] });
+
+  await phone.longPress(page.getByTitle('System back'));
+
+  expect(await phone.getRouteName()).toBe('Settings');
+});

@@ -65,6 +65,16 @@ export class Touch {
     for (const point of path) {
       await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
     }
+    if (holdMs > 0) {
+      // Chromium follows the release with a click, which Android does not send after a long press.
+      await this.page.evaluate(() =>
+        addEventListener('touchend', (event) => event.preventDefault(), {
+          once: true,
+          capture: true,
+          passive: false,
+        }),
+      );
+    }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   }
