@@ -19,7 +19,7 @@ const BLOCK_OPTIONS: SheetOption<BlockChoice>[] = [
   {
     value: 'focusOnly',
     label: 'During focus',
-    subtitle: 'In sessions and protected tasks',
+    subtitle: 'Joins your default block profile',
     icon: Timer,
   },
 ];

@@ -6,16 +6,23 @@ import { useTimeFormatter } from '@Hooks/useTimeFormatter';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+const LONG_TITLE_LENGTH = 36;
+
 /** The name of a session or a break, and when it ends. */
 export function TimerHeading({ phase }: { phase: TimedPhase }): ReactElement {
   const { clock } = useServices();
   const { formatTime } = useTimeFormatter();
   const { deadline } = phase.timer;
+  const title = getPhaseTitle(phase);
 
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="title" align="center" numberOfLines={2}>
-        {getPhaseTitle(phase)}
+      <Text
+        role="heading"
+        variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+        align="center"
+      >
+        {title}
       </Text>
       <Text aria-live="polite" tone="secondary" align="center">
         {deadline ? `Ends at ${formatTime(clock.toLocalTime(deadline.epochMs).minute)}` : 'Paused'}

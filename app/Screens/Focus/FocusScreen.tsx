@@ -16,7 +16,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatMinutes } from '@Utils/formatDuration';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { SessionSetup } from './Components/SessionSetup';
 import { useSelectedTask } from './Hooks/useSelectedTask';
@@ -32,7 +32,7 @@ export function FocusScreen(): ReactElement {
   const [task, selectTask] = useSelectedTask();
   const focusMinutes = sumFocusMinutes(useFocusSessionsOnDate(useToday()));
   const isLandscape = useIsLandscape();
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const ringSize = Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, height * RING_HEIGHT_RATIO));
 
   const openSession = (): void => navigation.navigate('FocusSession');

@@ -16,7 +16,7 @@ function IdleView(): ReactElement {
   return (
     <ScrollScreen header={<SessionHeader />}>
       <EmptyState
-        illustration="timeline"
+        illustration="shield"
         title="Ready when you are"
         message="The next session keeps your length and block profile."
         action={{ label: `Focus for ${plannedMinutes} minutes`, onPress: () => startSession() }}

@@ -27,20 +27,23 @@ export function SessionControls({ phase }: { phase: TimedPhase }): ReactElement 
     );
   }
 
-  async function stopSession(): Promise<void> {
+  function stopAndClose(): void {
+    focus.stopSession();
+    // A session that completed while the dialog was open keeps its completion screen.
+    if (focus.getState().type === 'idle') {
+      navigation.goBack();
+    }
+  }
+
+  async function confirmStop(): Promise<void> {
     const isConfirmed = await confirmUnlessStrict({
       title: 'Stop this session?',
       message: 'The time you have focused so far still counts.',
       confirmLabel: 'Stop session',
       cancelLabel: 'Keep going',
     });
-    // A session that completes while the dialog is open keeps its completion screen.
-    if (
-      isConfirmed &&
-      (await saveGuarded({ type: 'stopSession' }, focus.stopSession)) &&
-      focus.getState().type === 'idle'
-    ) {
-      navigation.goBack();
+    if (isConfirmed) {
+      await saveGuarded({ type: 'stopSession' }, stopAndClose);
     }
   }
 
@@ -58,7 +61,7 @@ export function SessionControls({ phase }: { phase: TimedPhase }): ReactElement 
         variant="secondary"
         label="Stop"
         icon={Square}
-        onPress={stopSession}
+        onPress={confirmStop}
         style={styles.button}
       />
       {!strictMode && <Button {...timerAction} style={styles.button} />}

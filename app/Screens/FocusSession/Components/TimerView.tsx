@@ -13,14 +13,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
 import { type ReactElement, useCallback } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { ProtectionSummary } from './ProtectionSummary';
 import { SessionControls } from './SessionControls';
 import { SessionHeader } from './SessionHeader';
 
 function useRingSize(isFullScreen: boolean): number {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   if (useIsLandscape()) {
     return height * 0.64;
   }

@@ -16,7 +16,7 @@ const MODE_OPTIONS = [
   { value: false, label: 'Block completely' },
 ];
 
-const PRESET_LIMIT_MINUTES = [10, 15, 30, 45, 60, 120];
+const PRESET_LIMIT_MINUTES = [15, 30, 45, 60, 120];
 
 export function LimitFields({ values, errors, setField }: RuleFields): ReactElement {
   const navigation = useNavigation();

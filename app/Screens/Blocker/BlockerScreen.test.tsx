@@ -1,0 +1,175 @@
+import { CONFIRMATION_PHRASE } from '@Domain/Blocker/confirmationPhrase';
+import { confirmPhrase } from '@test/confirmPhrase';
+import { buildRule, buildScheduleRule, buildSessionOptions } from '@test/factories/blocker';
+import { renderApp, runAndSettle } from '@test/renderApp';
+import { pressByRole } from '@test/renderScreen';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+function renderBlocker({ rules = [buildRule()], strictMode = false, ...options } = {}) {
+  return renderApp({
+    ...options,
+    route: ['Blocker'],
+    arrange: ({ stores }) => {
+      stores.blockRules.save(rules);
+      stores.blocker.setStrictMode(strictMode);
+    },
+  });
+}
+
+const getRuleSwitch = () => screen.getByRole('switch', { name: 'Video rule' });
+
+describe('rules', () => {
+  it('shows the empty state without rules', async () => {
+    await renderBlocker({ rules: [] });
+
+    expect(screen.getByRole('heading', { name: 'Choose an app to limit' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Always blocked', buildRule()],
+    ['21:00 – 02:00', buildScheduleRule(1260, 120)],
+    ['During focus', buildRule({ activeDuring: 'focusOnly' })],
+    ['30m a day', buildRule({ dailyLimitMinutes: 30, enabled: false })],
+  ])('describes a rule as "%s"', async (description, rule) => {
+    await renderBlocker({ rules: [rule] });
+
+    expect(screen.getByText(description)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [22, '8m left of 30m'],
+    [30, 'Limit reached · 30m of 30m'],
+  ])('after %i minutes in the app shows "%s"', async (minutes, description) => {
+    const app = await renderBlocker({ rules: [buildRule({ dailyLimitMinutes: 30 })] });
+    await app.openApp('Video');
+    await app.advanceTime({ minutes });
+
+    await runAndSettle(() => app.device.foreground.showLauncher());
+
+    expect(screen.getByText(description)).toBeOnTheScreen();
+  });
+
+  it('marks a limit that lacks usage access', async () => {
+    const rules = [buildRule({ dailyLimitMinutes: 30 })];
+
+    await renderBlocker({ rules, permissions: { usage: false } });
+
+    expect(screen.getByText('30m a day · Needs usage access')).toBeOnTheScreen();
+  });
+
+  it('stops blocking an app whose rule is turned off', async () => {
+    const app = await renderBlocker();
+    await pressByRole('switch', 'Video rule');
+
+    await app.openApp('Video');
+
+    expect(app.device.foreground.getScreen().type).toBe('app');
+  });
+});
+
+describe('a pause', () => {
+  it('shows the time until blocking returns', async () => {
+    const app = await renderBlocker();
+    await pressByRole('button', 'Pause for 30 minutes');
+
+    await app.advanceTime({ minutes: 10 });
+
+    expect(screen.getByText('Back on in 20:00')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Resume now', () => pressByRole('button', 'Resume now')],
+    ['its deadline', (app) => app.advanceTime({ minutes: 15 })],
+  ])('ends on %s', async (_name, endPause) => {
+    const app = await renderBlocker();
+    await pressByRole('button', 'Pause for 15 minutes');
+
+    await endPause(app);
+
+    expect(screen.getByText('Blocking is on')).toBeOnTheScreen();
+  });
+});
+
+describe('Strict Mode', () => {
+  it('is turned on after an explanation', async () => {
+    await renderBlocker();
+    await pressByRole('switch', /Strict Mode/);
+
+    await pressByRole('button', 'Turn on');
+
+    expect(screen.getByRole('switch', { name: /Strict Mode/ })).toBeChecked();
+  });
+
+  it('is turned off after the phrase', async () => {
+    await renderBlocker({ strictMode: true });
+    await pressByRole('switch', /Strict Mode/);
+
+    await confirmPhrase();
+
+    expect(screen.getByRole('switch', { name: /Strict Mode/ })).not.toBeChecked();
+  });
+
+  it('rejects a pasted phrase', async () => {
+    await renderBlocker({ strictMode: true });
+    await pressByRole('switch', 'Video rule');
+
+    fireEvent.changeText(screen.getByLabelText('Confirmation phrase'), CONFIRMATION_PHRASE);
+
+    expect(screen.getByText(/Pasting doesn’t count/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  });
+
+  it('accepts a phrase that the keyboard commits word by word', async () => {
+    await renderBlocker({ strictMode: true });
+    await pressByRole('switch', 'Video rule');
+    const words = CONFIRMATION_PHRASE.toLowerCase().split(' ');
+
+    words.forEach((_word, index) => {
+      const text = `${words.slice(0, index + 1).join(' ')} `;
+      fireEvent.changeText(screen.getByLabelText('Confirmation phrase'), text);
+    });
+    await pressByRole('button', 'Confirm');
+
+    expect(getRuleSwitch()).not.toBeChecked();
+  });
+
+  it('cancels the change on the Home event', async () => {
+    const app = await renderBlocker({ strictMode: true });
+    await pressByRole('switch', 'Video rule');
+
+    await app.pressHome();
+
+    expect(screen.queryByLabelText('Confirmation phrase')).toBeNull();
+    expect(app.stores.blockRules.getState()[0].enabled).toBe(true);
+  });
+
+  it('turns a rule on without the phrase', async () => {
+    await renderBlocker({ strictMode: true, rules: [buildRule({ enabled: false })] });
+
+    await pressByRole('switch', 'Video rule');
+
+    expect(getRuleSwitch()).toBeChecked();
+  });
+});
+
+describe('a session in Strict Mode', () => {
+  async function renderStrictSession() {
+    const app = await renderBlocker({ strictMode: true });
+    await runAndSettle(() => app.stores.focus.startSession(buildSessionOptions()));
+  }
+
+  it('removes the pause options', async () => {
+    await renderStrictSession();
+
+    expect(screen.queryByRole('button', { name: /Pause for/ })).toBeNull();
+  });
+
+  it('refuses a rule change', async () => {
+    await renderStrictSession();
+    await pressByRole('switch', 'Video rule');
+
+    await pressByRole('button', 'OK');
+
+    expect(getRuleSwitch()).toBeChecked();
+  });
+});

@@ -1,0 +1,27 @@
+import { buildRule } from '@test/factories/blocker';
+import { renderApp, runAndSettle } from '@test/renderApp';
+import { pressByRole } from '@test/renderScreen';
+import { screen } from '@testing-library/react-native';
+
+async function revokeDetection() {
+  const app = await renderApp({
+    route: ['Blocker'],
+    arrange: ({ stores }) => stores.blockRules.upsert(buildRule()),
+  });
+  await runAndSettle(() => app.device.permissions.setGranted('accessibility', false));
+  return app;
+}
+
+it('shows the blocker as inactive', async () => {
+  await revokeDetection();
+
+  expect(screen.getByRole('heading', { name: 'Blocking is inactive' })).toBeOnTheScreen();
+});
+
+it('links to Permission Status', async () => {
+  const app = await revokeDetection();
+
+  await pressByRole('button', 'Review permissions');
+
+  expect(app.getRouteName()).toBe('Permissions');
+});

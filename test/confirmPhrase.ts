@@ -1,0 +1,10 @@
+import { CONFIRMATION_PHRASE } from '@Domain/Blocker/confirmationPhrase';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { pressByRole } from './renderScreen';
+
+/** Answers the open Strict Mode dialog. */
+export async function confirmPhrase(): Promise<void> {
+  await userEvent.type(screen.getByLabelText('Confirmation phrase'), CONFIRMATION_PHRASE);
+  await pressByRole('button', 'Confirm');
+}
