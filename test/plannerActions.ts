@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { storeTasks } from './factories/task';
 import { renderApp, runAndSettle } from './renderApp';
+import { pressByRole } from './renderScreen';
 
 export function renderPlan(tasks = [], options = {}) {
   return renderApp({
@@ -11,12 +12,7 @@ export function renderPlan(tasks = [], options = {}) {
   });
 }
 
-export async function pressControl(role, name): Promise<void> {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await runAndSettle();
-}
-
-export const pressButton = (name) => pressControl('button', name);
+export const pressButton = (name) => pressByRole('button', name);
 
 export async function enterTitle(title: string): Promise<void> {
   await userEvent.paste(screen.getByLabelText('Title'), title);

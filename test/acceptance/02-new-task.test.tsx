@@ -1,14 +1,15 @@
-import { enterTitle, pressButton, pressControl, renderPlan } from '@test/plannerActions';
+import { enterTitle, pressButton, renderPlan } from '@test/plannerActions';
+import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 async function createWorkTask() {
   const app = await renderPlan([], { time: '2027-01-12T08:00' });
   await pressButton('Add a task at 09:00');
   await enterTitle('Write the report');
-  await pressControl('radio', 'Work');
-  await pressControl('radio', '1h 30m');
+  await pressByRole('radio', 'Work');
+  await pressByRole('radio', '1h 30m');
   await pressButton(/^Reminder/);
-  await pressControl('radio', '10 min before');
+  await pressByRole('radio', '10 min before');
   await pressButton('Save');
   return app;
 }

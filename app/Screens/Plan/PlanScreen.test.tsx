@@ -1,6 +1,7 @@
 import { buildTask, buildTaskInput } from '@test/factories/task';
-import { pressButton, pressControl, renderPlan } from '@test/plannerActions';
+import { pressButton, renderPlan } from '@test/plannerActions';
 import { runAndSettle } from '@test/renderApp';
+import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -64,7 +65,7 @@ describe('the Day view', () => {
   ])('changes a %s task to %s with its checkbox', async (status, expectedStatus) => {
     const app = await renderPlan([buildTask({ status })]);
 
-    await pressControl('checkbox', 'Done: Design review');
+    await pressByRole('checkbox', 'Done: Design review');
 
     expect(app.stores.tasks.getTask('Design review', '2027-01-12').status).toBe(expectedStatus);
   });

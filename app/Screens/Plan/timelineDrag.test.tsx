@@ -1,8 +1,10 @@
 import { updateTask } from '@Domain/Planner/taskChanges';
 import { buildTask } from '@test/factories/task';
-import { pressButton, pressControl, renderPlan } from '@test/plannerActions';
+import { pressButton, renderPlan } from '@test/plannerActions';
 import { runAndSettle } from '@test/renderApp';
+import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 let mockCommitCount = 0;
@@ -16,6 +18,9 @@ jest.mock('./Components/DayView', () => {
       createElement(Profiler, { id: 'day', onRender }, createElement(DayView, props)),
   };
 });
+
+// React Native's Jest preset reports a font scale of 2, which doubles the height of an hour.
+beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 
 const BLOCK_MIDDLE_Y = 30;
 const BLOCK_BOTTOM_Y = 68;
@@ -132,7 +137,7 @@ describe('in Strict Mode, with a protected task in progress', () => {
   it.each([
     ['a move', () => drag(BLOCK_MIDDLE_Y, 72)],
     ['a shortening', () => drag(BLOCK_BOTTOM_Y, -18)],
-    ['completion', () => pressControl('checkbox', 'Done: Design review')],
+    ['completion', () => pressByRole('checkbox', 'Done: Design review')],
   ])('%s waits for the phrase', async (_, act) => {
     const app = await renderStrictPlan();
 

@@ -1,6 +1,7 @@
 import { buildTask, buildTaskInput } from '@test/factories/task';
-import { enterTitle, pickStart, pressButton, pressControl, renderPlan } from '@test/plannerActions';
+import { enterTitle, pickStart, pressButton, renderPlan } from '@test/plannerActions';
 import { runAndSettle } from '@test/renderApp';
+import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const openNewTask = (options = {}) => renderPlan([], { route: ['TaskEditor'], ...options });
@@ -17,7 +18,7 @@ describe('a new task', () => {
   it('starts at the next quarter hour, for an hour, unprotected', async () => {
     const app = await openNewTask();
     await enterTitle('  Read  ');
-    await pressControl('radio', 'Focus');
+    await pressByRole('radio', 'Focus');
 
     await pressButton('Save');
 
@@ -94,8 +95,8 @@ describe('a new task', () => {
   it('can be protected with the default profile', async () => {
     const app = await openNewTask();
     await enterTitle('Read');
-    await pressControl('radio', 'Focus');
-    await pressControl('switch', /^Protect this task/);
+    await pressByRole('radio', 'Focus');
+    await pressByRole('switch', /^Protect this task/);
 
     await pressButton('Save');
 
@@ -120,7 +121,7 @@ describe('a stored task', () => {
   ])('that is %s becomes, after "%s", %s', async (status, label, expectedStatus) => {
     const app = await openTask({ status });
 
-    await pressControl('checkbox', label);
+    await pressByRole('checkbox', label);
 
     expect(listTasks(app)).toMatchObject([{ status: expectedStatus }]);
   });
@@ -220,7 +221,7 @@ describe('in Strict Mode, a protected task in progress', () => {
   ])('waits for the phrase before %s', async (_, role, name, confirmLabel) => {
     const app = await openTask({ category: 'FOCUS', blockProfileId: 'default', startMinute: 600 });
     await runAndSettle(() => app.stores.blocker.setStrictMode(true));
-    await pressControl(role, name);
+    await pressByRole(role, name);
 
     await pressButton(confirmLabel);
 

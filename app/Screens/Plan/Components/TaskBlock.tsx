@@ -114,7 +114,6 @@ const styles = StyleSheet.create({
   block: {
     position: 'absolute',
     right: 0,
-    flexDirection: 'row',
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.block,
   },
@@ -123,8 +122,16 @@ const styles = StyleSheet.create({
     minHeight: 0,
     justifyContent: 'flex-start',
     overflow: 'hidden',
-    paddingLeft: SPACING.md,
+    paddingHorizontal: SPACING.md,
   },
-  checkbox: { minHeight: 0, maxHeight: MIN_TOUCH_TARGET, justifyContent: 'flex-start' },
+  checkbox: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    height: '100%',
+    minHeight: 0,
+    maxHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'flex-start',
+  },
   checkIcon: { alignItems: 'center', justifyContent: 'center' },
 });

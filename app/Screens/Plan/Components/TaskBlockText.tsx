@@ -62,7 +62,7 @@ export function TaskBlockText({
 
   if (spareHeight < 0) {
     return (
-      <View style={[styles.line, { marginTop: 5 * fontScale }]}>
+      <View style={[styles.line, styles.besideCheckbox, { marginTop: 5 * fontScale }]}>
         {title}
         {block.insetFraction === 0 && (
           <Text variant="detail" color={color}>
@@ -78,7 +78,7 @@ export function TaskBlockText({
   const timeRange = formatter.formatTimeRange(task.startMinute, getEndMinute(task));
   return (
     <View style={{ marginTop: 5 * fontScale }}>
-      {title}
+      <View style={styles.besideCheckbox}>{title}</View>
       <View style={styles.line}>
         {writtenMark && renderIcon(writtenMark)}
         <Text variant="detail" color={color} numberOfLines={1} style={styles.shrink}>
@@ -92,6 +92,7 @@ export function TaskBlockText({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  besideCheckbox: { marginRight: SPACING.xxl + SPACING.xs },
   shrink: { flexShrink: 1 },
   done: { textDecorationLine: 'line-through' },
 });

@@ -9,9 +9,11 @@ import { useTimeFormatter } from '@Hooks/useTimeFormatter';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { FieldProps } from './fieldProps';
+
+const MIN_CELL_WIDTH = 140;
 
 export function WhenField({ input, color, onChange }: FieldProps): ReactElement {
   const { dateTimePicker } = useServices();
@@ -22,6 +24,7 @@ export function WhenField({ input, color, onChange }: FieldProps): ReactElement 
     ? formatter.formatDate(date, 'short')
     : formatter.formatDateWithYear(date);
   const timeText = formatter.formatTime(startMinute);
+  const cellStyle = [styles.cell, { minWidth: MIN_CELL_WIDTH * useWindowDimensions().fontScale }];
 
   async function pickDate(): Promise<void> {
     onChange({ date: (await dateTimePicker.pickDate(date)) ?? date });
@@ -35,7 +38,7 @@ export function WhenField({ input, color, onChange }: FieldProps): ReactElement 
     <>
       <SectionHeader title="When" />
       <View style={styles.row}>
-        <ListGroup style={styles.cell}>
+        <ListGroup style={cellStyle}>
           <ListRow
             icon={Calendar}
             iconColor={color}
@@ -45,7 +48,7 @@ export function WhenField({ input, color, onChange }: FieldProps): ReactElement 
             onPress={pickDate}
           />
         </ListGroup>
-        <ListGroup style={styles.cell}>
+        <ListGroup style={cellStyle}>
           <ListRow
             icon={Clock}
             iconColor={color}
@@ -61,6 +64,6 @@ export function WhenField({ input, color, onChange }: FieldProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   cell: { flex: 1, justifyContent: 'center' },
 });
