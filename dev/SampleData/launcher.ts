@@ -2,7 +2,7 @@ import { getPackageName } from '@dev/Fakes/placeholderApps';
 
 import type { SampleDataContext } from './sampleDataContext';
 
-const PINNED_APP_LABELS = ['Phone', 'Messages', 'Camera', 'Maps', 'Books', 'Video'];
+const PINNED_APP_LABELS = ['Phone', 'Messages', 'Camera', 'Maps', 'Books', 'Feed'];
 const SCRATCH_NOTE =
   'Ask about the March deadline\nOat milk, lemons, rice\nChapter 4 before Thursday';
 

@@ -15,7 +15,7 @@ export type HomeLook = v.InferOutput<typeof homeLookSchema>;
 
 export const DEFAULT_HOME_LOOK: HomeLook = {
   textTone: 'auto',
-  dimPercent: 20,
+  dimPercent: 10,
   orientation: 'free',
   fontScale: 1,
 };

@@ -8,7 +8,7 @@ import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
 import { useSystemBarStyle } from '@Hooks/useSystemBarStyle';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { BANNER_HEIGHT, DefaultHomeBanner } from './Components/DefaultHomeBanner';
@@ -42,14 +42,15 @@ export function HomeScreen(): ReactElement {
   useSystemBarStyle(scheme === 'dark' ? 'light' : 'dark');
   useOrientationLock(look.orientation);
 
+  const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const fixedHeight =
     insets.top + insets.bottom + HOME_LINKS_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0);
   const content = {
     isLandscape,
-    availableHeight: useSafeAreaFrame().height - fixedHeight,
-    textScale: look.fontScale * useWindowDimensions().fontScale,
+    availableHeight: height - fixedHeight,
+    textScale: look.fontScale * fontScale,
     statusLineCount: status.lineCount,
     pinCount: pins.length || NO_PINS_HINT_ROW_COUNT,
   };

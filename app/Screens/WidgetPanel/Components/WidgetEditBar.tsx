@@ -98,8 +98,8 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.xs,
-    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    paddingRight: SPACING.sm,
   },
   handle: {
     width: MIN_TOUCH_TARGET,

@@ -9,18 +9,21 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { WidgetContent } from './WidgetContent';
+import { SystemWidgetCard } from './SystemWidgetCard';
 import { WidgetEditBar } from './WidgetEditBar';
 
 function EditableWidget({ widget }: { widget: Widget }): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.item, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <View style={[styles.item, { backgroundColor: colors.surface }]}>
       <WidgetEditBar widget={widget} />
-      <View aria-hidden style={styles.preview}>
-        <WidgetContent widget={widget} />
-      </View>
+      {/* Only a system widget can be resized, so the others shrink to a row that is easy to drag. */}
+      {widget.kind === 'system' && (
+        <View aria-hidden style={styles.preview}>
+          <SystemWidgetCard widget={widget} />
+        </View>
+      )}
     </View>
   );
 }
@@ -63,6 +66,6 @@ export function WidgetEditor({ widgets }: { widgets: readonly Widget[] }): React
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN },
-  item: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  item: { borderRadius: RADIUS.card, overflow: 'hidden' },
   preview: { pointerEvents: 'none' },
 });

@@ -1,0 +1,27 @@
+import { expect, test } from './support/test';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+test.beforeEach(async ({ phone, page }) => {
+  await phone.open({ route: ['AppList'] });
+  await phone.longPress(getButton(page, 'Chat'));
+  await getButton(page, 'Launch delay').click();
+  await getButton(page, 'Save delay').click();
+  await getButton(page, 'Chat').click();
+  await expect(page.getByRole('timer', { name: '10 seconds' })).toBeVisible();
+});
+
+test('Open appears when the countdown ends, and opens the app', async ({ phone, page }) => {
+  await expect(getButton(page, 'Open')).toBeHidden();
+  await phone.advanceTime({ seconds: 10 });
+
+  await getButton(page, 'Open').click();
+
+  await expect(page.getByRole('region', { name: 'Chat app' })).toBeVisible();
+});
+
+test('Not now returns to Home at once', async ({ phone, page }) => {
+  await getButton(page, 'Not now').click();
+
+  await expect.poll(() => phone.getRouteName()).toBe('Home');
+});
