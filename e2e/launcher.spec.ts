@@ -88,6 +88,11 @@ test('an app pinned from the App List appears on Home', async ({ phone, page }) 
 test('a widget dragged by its handle changes position', async ({ phone, page }) => {
   await phone.open({ dataSet: 'sample', route: ['WidgetPanel'] });
   await getButton(page, 'Edit').click();
+  // The list accepts a drag only once it has measured its rows and positioned them absolutely.
+  await page
+    .locator('[style*="position: absolute"]')
+    .filter({ hasText: /^Analogue clock$/ })
+    .waitFor();
 
   await phone.drag(
     getButton(page, 'Reorder Analogue clock'),
