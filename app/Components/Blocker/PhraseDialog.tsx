@@ -48,6 +48,8 @@ function PhraseField({ onMatchChange }: { onMatchChange(isMatch: boolean): void 
       multiline
       submitBehavior="blurAndSubmit"
       contextMenuHidden
+      // The full-screen editor of a landscape keyboard would cover the sentence.
+      disableFullscreenUI
       autoComplete="off"
       importantForAutofill="no"
     />

@@ -4,18 +4,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 interface SplitLayoutProps {
-  ring: ReactNode;
-  /** Above the ring in portrait. */
+  figure: ReactNode;
+  /** Above the figure in portrait. */
   heading?: ReactNode;
-  /** Below the ring in portrait. */
+  /** Below the figure in portrait. */
   children?: ReactNode;
   /** Centres the content vertically, with wider gaps. */
   isCentered?: boolean;
 }
 
-/** One column in portrait. In landscape the ring is on the left and everything else beside it. */
+/** One column in portrait. In landscape the figure is on the left and everything else beside it. */
 export function SplitLayout({
-  ring,
+  figure,
   heading,
   children,
   isCentered,
@@ -25,7 +25,7 @@ export function SplitLayout({
   if (isLandscape) {
     return (
       <View style={[styles.row, isCentered && styles.centeredRow]}>
-        {ring}
+        <View>{figure}</View>
         <View style={[styles.column, styles.fill]}>
           {heading}
           {children}
@@ -36,7 +36,7 @@ export function SplitLayout({
   return (
     <View style={[styles.column, isCentered && styles.centeredColumn]}>
       {heading}
-      {ring}
+      {figure}
       {children}
     </View>
   );

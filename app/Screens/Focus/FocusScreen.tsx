@@ -11,7 +11,6 @@ import { useFocusSessionsOnDate } from '@Hooks/Focus/useFocusHistory';
 import { useFocusPhase } from '@Hooks/Focus/useFocusPhase';
 import { useStartSession } from '@Hooks/Focus/useStartSession';
 import { useToday } from '@Hooks/useClock';
-import { useIsLandscape } from '@Hooks/useIsLandscape';
 import { useNavigation } from '@react-navigation/native';
 import { formatMinutes } from '@Utils/formatDuration';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -24,6 +23,8 @@ import { useSelectedTask } from './Hooks/useSelectedTask';
 const MIN_RING_SIZE = 196;
 const MAX_RING_SIZE = 264;
 const RING_HEIGHT_RATIO = 0.31;
+/** In a shorter window a fixed footer would hide the options, so the button scrolls with them. */
+const MIN_FOOTER_WINDOW_HEIGHT = 720;
 
 export function FocusScreen(): ReactElement {
   const navigation = useNavigation();
@@ -31,8 +32,8 @@ export function FocusScreen(): ReactElement {
   const startSession = useStartSession();
   const [task, selectTask] = useSelectedTask();
   const focusMinutes = sumFocusMinutes(useFocusSessionsOnDate(useToday()));
-  const isLandscape = useIsLandscape();
   const { height } = useWindowDimensions();
+  const isCompact = height < MIN_FOOTER_WINDOW_HEIGHT;
   const ringSize = Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, height * RING_HEIGHT_RATIO));
 
   const openSession = (): void => navigation.navigate('FocusSession');
@@ -53,7 +54,7 @@ export function FocusScreen(): ReactElement {
           <SettingsButton />
         </TabHeader>
       }
-      footer={!isLandscape && mainButton}
+      footer={!isCompact && mainButton}
     >
       {phase.type === 'completion' && (
         <Banner
@@ -67,13 +68,13 @@ export function FocusScreen(): ReactElement {
         <SplitLayout
           isCentered
           heading={<TimerHeading phase={phase} />}
-          ring={<TimerRing phase={phase} size={ringSize} />}
+          figure={<TimerRing phase={phase} size={ringSize} />}
         >
-          {isLandscape && mainButton}
+          {isCompact && mainButton}
         </SplitLayout>
       ) : (
         <SessionSetup dialSize={ringSize} task={task} onSelectTask={selectTask}>
-          {isLandscape && mainButton}
+          {isCompact && mainButton}
         </SessionSetup>
       )}
     </ScrollScreen>

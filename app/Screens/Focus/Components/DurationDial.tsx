@@ -57,7 +57,6 @@ export function DurationDial({ size, minutes, onChange }: DurationDialProps): Re
   }
 
   const drag = Gesture.Pan()
-    .withTestId('duration-dial')
     .minDistance(0)
     .onTouchesDown(({ allTouches }, stateManager) => {
       // A touch away from the ring is left to the scroll view.

@@ -45,7 +45,7 @@ export function SessionSetup({
 
   return (
     <SplitLayout
-      ring={
+      figure={
         <DurationDial size={dialSize} minutes={prefs.plannedMinutes} onChange={selectMinutes} />
       }
     >

@@ -1,6 +1,7 @@
 import { Button } from '@Components/Button';
 import { CategoryDot } from '@Components/CategoryDot';
 import { CheckboxRow } from '@Components/ChoiceRow';
+import { SplitLayout } from '@Components/Focus/SplitLayout';
 import { Icon } from '@Components/Icon';
 import { ListGroup } from '@Components/ListGroup';
 import { ListRow } from '@Components/ListRow';
@@ -13,12 +14,13 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { Completion } from '@Domain/Focus/focusPhase';
 import { countCompletedSessions, sumFocusMinutes } from '@Domain/Focus/focusSession';
 import type { Task } from '@Domain/Planner/task';
-import { updateTask } from '@Domain/Planner/taskChanges';
 import { useFocusSessionsOnDate } from '@Hooks/Focus/useFocusHistory';
-import { useGuardedSave } from '@Hooks/Blocker/useGuardedSave';
 import { useTasksOnDate } from '@Hooks/Planner/useTasks';
+import { useToggleTaskStatus } from '@Hooks/Planner/useToggleTaskStatus';
 import { useToday } from '@Hooks/useClock';
+import { useIsLandscape } from '@Hooks/useIsLandscape';
 import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@Utils/formatCount';
 import { formatMinutes } from '@Utils/formatDuration';
 import Check from 'lucide-react-native/icons/check';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -27,11 +29,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { SessionHeader } from './SessionHeader';
 
+function CompletionHeading({ plannedMinutes }: { plannedMinutes: number }): ReactElement {
+  const { categoryColors, categoryFills } = useTheme();
+
+  return (
+    <View style={styles.heading}>
+      <View style={[styles.badge, { backgroundColor: categoryFills.FOCUS }]}>
+        <Icon icon={Check} size={40} color={categoryColors.FOCUS} />
+      </View>
+      <Text role="heading" aria-live="polite" variant="title" align="center">
+        Session complete
+      </Text>
+      <Text tone="secondary" align="center">
+        You focused for {plannedMinutes} minutes.
+      </Text>
+    </View>
+  );
+}
+
 function TaskDoneRow({ task }: { task: Task }): ReactElement {
-  const { tasks } = useStores();
-  const saveGuarded = useGuardedSave();
+  const toggleTaskStatus = useToggleTaskStatus();
   const isDone = task.status === 'done';
-  const patch = { status: isDone ? 'planned' : 'done' } as const;
 
   return (
     <CheckboxRow
@@ -39,24 +57,14 @@ function TaskDoneRow({ task }: { task: Task }): ReactElement {
       subtitle={isDone ? 'Done' : 'Mark as done'}
       leading={<CategoryDot category={task.category} />}
       isChecked={isDone}
-      onPress={() =>
-        saveGuarded({ type: 'tasks', previous: [task], next: [{ ...task, ...patch }] }, () =>
-          tasks.apply(updateTask(task, patch, tasks.createChangeContext().nowMs)),
-        )
-      }
+      onPress={() => toggleTaskStatus(task, 'done')}
     />
   );
 }
 
-export function CompletionView({ completion }: { completion: Completion }): ReactElement {
+function BreakOffer({ breakMinutes }: { breakMinutes: number }): ReactElement {
   const navigation = useNavigation();
   const { focus } = useStores();
-  const { categoryColors, categoryFills } = useTheme();
-  const today = useToday();
-  const sessions = useFocusSessionsOnDate(today);
-  const task = useTasksOnDate(completion.task?.date ?? today).find(
-    ({ id }) => id === completion.task?.id,
-  );
 
   function skipBreak(): void {
     if (trySave(focus.skipBreak)) {
@@ -65,42 +73,44 @@ export function CompletionView({ completion }: { completion: Completion }): Reac
   }
 
   return (
+    <View>
+      <Button
+        label={`Take a ${breakMinutes}-minute break`}
+        icon={Coffee}
+        onPress={() => trySave(focus.startBreak)}
+      />
+      <Button variant="text" label="Skip the break" onPress={skipBreak} />
+    </View>
+  );
+}
+
+export function CompletionView({ completion }: { completion: Completion }): ReactElement {
+  const isLandscape = useIsLandscape();
+  const today = useToday();
+  const sessions = useFocusSessionsOnDate(today);
+  const task = useTasksOnDate(completion.task?.date ?? today).find(
+    ({ id }) => id === completion.task?.id,
+  );
+  const breakOffer = <BreakOffer breakMinutes={completion.breakMinutes} />;
+
+  return (
     <ScrollScreen
       header={<SessionHeader />}
       contentContainerStyle={styles.content}
-      footer={
-        <>
-          <Button
-            label={`Take a ${completion.breakMinutes}-minute break`}
-            icon={Coffee}
-            onPress={() => trySave(focus.startBreak)}
-          />
-          <Button variant="text" label="Skip the break" onPress={skipBreak} />
-        </>
-      }
+      footer={!isLandscape && breakOffer}
     >
-      <View style={styles.heading}>
-        <View style={[styles.badge, { backgroundColor: categoryFills.FOCUS }]}>
-          <Icon icon={Check} size={40} color={categoryColors.FOCUS} />
-        </View>
-        <Text role="heading" aria-live="polite" variant="title" align="center">
-          Session complete
-        </Text>
-        <Text tone="secondary" align="center">
-          You focused for {completion.plannedMinutes} minutes.
-        </Text>
-      </View>
-      {task && (
+      <SplitLayout figure={<CompletionHeading plannedMinutes={completion.plannedMinutes} />}>
         <ListGroup>
-          <TaskDoneRow task={task} />
+          {task && <TaskDoneRow task={task} />}
+          {sessions.length > 0 && (
+            <ListRow
+              title={`${formatMinutes(sumFocusMinutes(sessions))} of focus today`}
+              subtitle={`${formatCount(countCompletedSessions(sessions), 'session')} completed`}
+            />
+          )}
         </ListGroup>
-      )}
-      {sessions.length > 0 && (
-        <ListGroup>
-          <ListRow title="Focus today" value={formatMinutes(sumFocusMinutes(sessions))} />
-          <ListRow title="Sessions completed" value={String(countCompletedSessions(sessions))} />
-        </ListGroup>
-      )}
+        {isLandscape && breakOffer}
+      </SplitLayout>
     </ScrollScreen>
   );
 }

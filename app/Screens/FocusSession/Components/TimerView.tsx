@@ -68,7 +68,7 @@ export function TimerView({ phase }: { phase: TimedPhase }): ReactElement {
       <SplitLayout
         isCentered
         heading={!isFullScreen && <TimerHeading phase={phase} />}
-        ring={<TimerRing phase={phase} size={ringSize} />}
+        figure={<TimerRing phase={phase} size={ringSize} />}
       >
         {!isFullScreen && details}
         {isLandscape && controls}
