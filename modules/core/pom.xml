@@ -75,12 +75,9 @@
         </executions>
       </plugin>
       <plugin>
+        <!-- .mvn/jvm.config keeps the test counts visible in a quiet build. -->
         <artifactId>maven-surefire-plugin</artifactId>
         <version>3.5.4</version>
-        <configuration>
-          <!-- Prints only the totals, which .mvn/jvm.config keeps visible in a quiet build. -->
-          <printSummary>false</printSummary>
-        </configuration>
       </plugin>
       <plugin>
         <groupId>com.github.gantsign.maven</groupId>
