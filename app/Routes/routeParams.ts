@@ -23,7 +23,8 @@ interface TaskPrefill {
 }
 
 export type RootStackParamList = {
-  Home: undefined;
+  /** `opensHomeLook` opens the Home Settings sheet. */
+  Home: { opensHomeLook?: boolean } | undefined;
   Onboarding: undefined;
   AppList: undefined;
   WidgetPanel: undefined;

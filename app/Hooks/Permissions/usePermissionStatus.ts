@@ -1,0 +1,17 @@
+import type { PermissionKey, PermissionState } from '@Domain/Launcher/permission';
+import { usePermissionState } from '@Hooks/usePermissionState';
+
+type PermissionStatus = PermissionState | 'notRequested';
+
+export const STATUS_LABELS: Record<PermissionStatus, string> = {
+  granted: 'Granted',
+  missing: 'Missing',
+  revoked: 'Revoked',
+  notRequested: 'Asked on first use',
+};
+
+/** Returns the state to display, which for the microphone is `notRequested` until its first use. */
+export function usePermissionStatus(key: PermissionKey): PermissionStatus {
+  const state = usePermissionState(key) ?? 'missing';
+  return key === 'microphone' && state === 'missing' ? 'notRequested' : state;
+}
