@@ -1,7 +1,13 @@
 import type { StoreDependencies } from '@Stores/storeDependencies';
 
-export type InsightsStores = Record<never, never>;
+import { createUsageImportStore, type UsageImportStore } from './usageImportStore';
+import { createUsageStore, type UsageStore } from './usageStore';
 
-export function createInsightsStores(_dependencies: StoreDependencies): InsightsStores {
-  return {};
+export interface InsightsStores {
+  usage: UsageStore;
+  usageImport: UsageImportStore;
+}
+
+export function createInsightsStores(dependencies: StoreDependencies): InsightsStores {
+  return { usage: createUsageStore(dependencies), usageImport: createUsageImportStore() };
 }
