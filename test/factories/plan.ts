@@ -23,7 +23,7 @@ export function listPlanTasks(plan: Plan, startDate: string, endDate: string): T
   return listDates({ startDate, endDate }).flatMap((date) => listTasksOnDate(plan, date));
 }
 
-export const timeSpanArbitrary = fc.integer({ min: 0, max: 1435 }).chain((startMinute) =>
+const timeSpanArbitrary = fc.integer({ min: 0, max: 1435 }).chain((startMinute) =>
   fc.record({
     startMinute: fc.constant(startMinute),
     durationMinutes: fc.integer({ min: 5, max: 1440 - startMinute }),

@@ -4,8 +4,8 @@ import * as v from 'valibot';
 
 import { TASK_CATEGORIES } from './category';
 
-export const MAX_TITLE_LENGTH = 80;
-export const MAX_NOTES_LENGTH = 10_000;
+const MAX_TITLE_LENGTH = 80;
+const MAX_NOTES_LENGTH = 10_000;
 export const MIN_DURATION_MINUTES = 5;
 export const MAX_REMINDER_OFFSET_MINUTES = MINUTES_PER_DAY;
 /** The resolution of a drag on the timeline and of the duration stepper. */
@@ -94,8 +94,6 @@ export const taskSchema = v.pipe(
 );
 
 export type Task = v.InferOutput<typeof taskSchema>;
-
-export type TaskStatus = Task['status'];
 
 /** Returns the fields of `source` that the user enters. Only a FOCUS task keeps its profile. */
 export function toTaskInput(source: TaskInput): TaskInput {

@@ -5,7 +5,7 @@ import { SettingsButton } from '@Components/SettingsButton';
 import { TabHeader } from '@Components/TabHeader';
 import { SCREEN_MARGIN, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/RuntimeContext';
-import type { PeriodUnit } from '@Domain/Time/period';
+import { getPeriodRange, type PeriodUnit } from '@Domain/Time/period';
 import type { IsoDate } from '@Domain/Time/types';
 import { useToday } from '@Hooks/useClock';
 import { useIsLandscape } from '@Hooks/useIsLandscape';
@@ -16,8 +16,13 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MonthView } from './Calendar/MonthView';
+import { WeekView } from './Calendar/WeekView';
+import { YearView } from './Calendar/YearView';
 import { DayView } from './Components/DayView';
+import { TodayButton } from './Components/TodayButton';
 import { getDayTitle } from './getDayTitle';
+import { SharePlanButton } from './Sharing/SharePlanButton';
 
 const VIEW_OPTIONS = [
   { value: 'day', label: 'Day' },
@@ -44,6 +49,12 @@ export function PlanScreen(): ReactElement {
     showDate((await dateTimePicker.pickDate(date)) ?? date);
   }
 
+  function openDay(day: IsoDate): void {
+    showDate(day);
+    setView('day');
+  }
+
+  const periodProps = { date, onDateChange: showDate, onOpenDay: openDay };
   const viewControls = (
     <View style={[styles.controls, isLandscape ? styles.inHeader : styles.belowHeader]}>
       <SegmentedControl
@@ -62,12 +73,20 @@ export function PlanScreen(): ReactElement {
       header={
         <TabHeader {...(view === 'day' ? getDayTitle(date, today, formatter) : { title: 'Plan' })}>
           {isLandscape && viewControls}
+          <SharePlanButton date={date} />
           <SettingsButton />
         </TabHeader>
       }
     >
       {!isLandscape && viewControls}
       {view === 'day' && <DayView date={date} onDateChange={showDate} />}
+      {view === 'week' && <WeekView {...periodProps} />}
+      {view === 'month' && <MonthView {...periodProps} />}
+      {view === 'year' && <YearView {...periodProps} />}
+      <TodayButton
+        shownRange={getPeriodRange(view, date, formatter.firstWeekday)}
+        onPress={() => showDate(today)}
+      />
     </Screen>
   );
 }
