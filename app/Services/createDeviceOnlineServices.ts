@@ -1,14 +1,16 @@
-import type { DeviceClock } from './Clock/DeviceClock';
-import type { AppLifecycle } from './Lifecycle/AppLifecycle';
+import { createApiClient } from './Api/createApiClient';
+import { createDeviceAudioRecorder } from './AudioRecorder/createDeviceAudioRecorder';
 import type { OnlineServices } from './OnlineServices';
+import { createWebSocketGateway } from './Push/createWebSocketGateway';
+import { createDeviceTokenStorage } from './TokenStorage/createDeviceTokenStorage';
 
-interface OnlineServiceDependencies {
-  /** Has no trailing slash. Null when the build has no usable API address. */
-  apiUrl: string | null;
-  clock: DeviceClock;
-  lifecycle: AppLifecycle;
+/** `apiUrl` has no trailing slash, and is null when the build has no usable API address. */
+export function createDeviceOnlineServices({ apiUrl }: { apiUrl: string | null }): OnlineServices {
+  const tokenStorage = createDeviceTokenStorage();
+  return {
+    api: apiUrl === null ? null : createApiClient(apiUrl, (request) => fetch(request)),
+    pushGateway: apiUrl === null ? null : createWebSocketGateway(apiUrl, tokenStorage),
+    audioRecorder: createDeviceAudioRecorder(),
+    tokenStorage,
+  };
 }
-
-export const createDeviceOnlineServices: (
-  dependencies: OnlineServiceDependencies,
-) => OnlineServices = () => ({});

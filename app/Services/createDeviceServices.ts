@@ -28,7 +28,7 @@ export function createDeviceServices(): AppServices {
   const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL as string | undefined, __DEV__);
 
   return {
-    ...createDeviceOnlineServices({ apiUrl, clock, lifecycle }),
+    ...createDeviceOnlineServices({ apiUrl }),
     backgroundTask: createDeviceBackgroundTask(),
     blockEnforcer: createDeviceBlockEnforcer(),
     clock,

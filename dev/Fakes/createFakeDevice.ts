@@ -109,7 +109,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
 
   const device = {
     ...core,
-    ...createFakeOnlineServices({ clock, network, permissions, storage }, options),
+    ...createFakeOnlineServices({ network, permissions, storage }, options),
     network,
     storage,
     systemScreens,

@@ -1,0 +1,71 @@
+import { isoDateSchema } from '@Domain/Time/isoDate';
+import * as v from 'valibot';
+
+import { type Profile, profileSchema, publicProfileSchema, sharedTaskSchema } from './socialRecords';
+
+const queuedPlanSchema = v.object({
+  /** Created once and reused for each retry, so that the server stores the plan once. */
+  id: v.string(),
+  recipient: publicProfileSchema,
+  date: isoDateSchema,
+  tasks: v.array(sharedTaskSchema),
+});
+
+export type QueuedPlan = v.InferOutput<typeof queuedPlanSchema>;
+
+const weeklyTotalSchema = v.object({ weekStart: isoDateSchema, minutes: v.number() });
+
+export type WeeklyTotal = v.InferOutput<typeof weeklyTotalSchema>;
+
+export const accountSchema = v.object({
+  profile: profileSchema,
+  /** The user's latest sharing choice, until the server has confirmed it. */
+  queuedSharingChoice: v.nullable(v.boolean()),
+  queuedPlans: v.array(queuedPlanSchema),
+  /** The totals that the server has confirmed. A local total that differs awaits upload. */
+  uploadedTotals: v.array(weeklyTotalSchema),
+  /** The ids of the invitations and received plans that the user has seen. */
+  seenIds: v.array(v.string()),
+});
+
+/** The signed-in user and their upload queue. One record, so a sign-out clears both at once. */
+export type Account = v.InferOutput<typeof accountSchema>;
+
+export const noticeSchema = v.variant('type', [
+  v.object({ type: v.literal('sessionExpired') }),
+  v.object({
+    type: v.literal('planNotSent'),
+    recipientName: v.string(),
+    date: isoDateSchema,
+    reason: v.string(),
+  }),
+]);
+
+/** A failure that may have happened in the background. It is kept until the user dismisses it. */
+export type Notice = v.InferOutput<typeof noticeSchema>;
+
+export function createAccount(profile: Profile): Account {
+  return { profile, queuedSharingChoice: null, queuedPlans: [], uploadedTotals: [], seenIds: [] };
+}
+
+export function isSharingTotals(account: Account): boolean {
+  return account.queuedSharingChoice ?? account.profile.shareFocusTotals;
+}
+
+export function isTotalDeletionPending(account: Account): boolean {
+  return account.queuedSharingChoice === false;
+}
+
+/** The server holds no totals for a profile that does not share them. */
+export function applyProfile(account: Account, profile: Profile): Account {
+  const uploadedTotals = profile.shareFocusTotals ? account.uploadedTotals : [];
+  return { ...account, profile, uploadedTotals };
+}
+
+export function removeQueuedPlan(account: Account, planId: string): Account {
+  return { ...account, queuedPlans: account.queuedPlans.filter(({ id }) => id !== planId) };
+}
+
+export function createPlanNotice({ recipient, date }: QueuedPlan, reason: string): Notice {
+  return { type: 'planNotSent', recipientName: recipient.displayName, date, reason };
+}
