@@ -1,4 +1,5 @@
 import { updateTask } from '@Domain/Planner/taskChanges';
+import { confirmPhrase } from '@test/confirmPhrase';
 import { buildTask } from '@test/factories/task';
 import { pressButton, renderPlan } from '@test/plannerActions';
 import { runAndSettle } from '@test/renderApp';
@@ -145,6 +146,15 @@ describe('in Strict Mode, with a protected task in progress', () => {
 
     expect(screen.getByLabelText('Confirmation phrase')).toBeOnTheScreen();
     expect(getTask(app)).toEqual(TASK);
+  });
+
+  it('a move is stored once the phrase is typed', async () => {
+    const app = await renderStrictPlan();
+    await drag(BLOCK_MIDDLE_Y, 72);
+
+    await confirmPhrase();
+
+    expect(getTask(app).startMinute).toBe(660);
   });
 
   it('a lengthening needs no phrase, but its Undo does', async () => {

@@ -110,6 +110,15 @@ describe('the task store', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
+  it('deletes an instance that rollover has passed when "all future" starts before it', () => {
+    const { tasks } = createFixture();
+    tasks.rollOver('2027-02-01');
+
+    OPERATIONS['an "all future" deletion'](tasks);
+
+    expect(tasks.getTasksOnDate('2027-01-20')).toEqual([]);
+  });
+
   it('rebuilds a lost index at the next rollover', () => {
     const { database, tasks } = createFixture();
     const { taskDateIndex, ...snapshot } = database.readSnapshot();

@@ -1,3 +1,4 @@
+import { DaySummary } from '@Components/Insights/DaySummary';
 import { addDays } from '@Domain/Time/isoDate';
 import type { IsoDate } from '@Domain/Time/types';
 import { useToday } from '@Hooks/useClock';
@@ -22,6 +23,7 @@ export function DayView({ date, onDateChange }: DayViewProps): ReactElement {
   return (
     <View style={styles.view}>
       {!isLandscape && <DayStrip date={date} onDateChange={onDateChange} />}
+      <DaySummary date={date} />
       {date === today && <LeftOvers today={today} />}
       <SwipeArea
         testID="day-swipe"

@@ -1,4 +1,5 @@
 import { EmptyState } from '@Components/EmptyState';
+import { ActualStrip } from '@Components/Insights/ActualStrip';
 import { Text } from '@Components/Text';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@Constants/layout';
 import { useStores } from '@Contexts/RuntimeContext';
@@ -72,6 +73,7 @@ export function Timeline({ date }: { date: IsoDate }): ReactElement {
       >
         <View style={{ height: getOffsetAtMinute(scale, MINUTES_PER_DAY) }}>
           <TimelineGrid date={date} scale={scale} />
+          <ActualStrip date={date} scale={scale} />
           <View style={[styles.lane, { left: metrics.gutterWidth }]}>
             {blocks.map((block) => (
               <TaskBlock key={block.task.id} block={block} drag={drag} onAdjust={adjustTask} />
