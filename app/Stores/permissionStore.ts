@@ -19,6 +19,7 @@ interface PermissionStoreState {
 }
 
 export interface PermissionStore extends ReadonlyStore<PermissionStoreState> {
+  hasRequestedMicrophone: ReadonlyStore<boolean>;
   refresh(): Promise<void>;
   request(key: PermissionKey): Promise<void>;
   setDetectionConsent(hasConsent: boolean): Promise<void>;
@@ -31,6 +32,12 @@ export function createPermissionStore(
   const onceGrantedKeys = database.openList({
     key: 'onceGrantedPermissions',
     schema: v.picklist(PERMISSION_KEYS),
+    backupScope: 'never',
+  });
+  const hasRequestedMicrophone = database.openValue({
+    key: 'hasRequestedMicrophone',
+    schema: v.boolean(),
+    defaultValue: false,
     backupScope: 'never',
   });
   const { setState, ...store } = createStore<PermissionStoreState>(() => ({
@@ -60,10 +67,14 @@ export function createPermissionStore(
 
   return {
     ...store,
+    hasRequestedMicrophone,
     refresh,
     request: async (key) => {
       await permissions.request(key);
       await refresh();
+      if (key === 'microphone' && !hasRequestedMicrophone.getState()) {
+        hasRequestedMicrophone.save(true);
+      }
     },
     setDetectionConsent: async (hasConsent) => {
       await blockEnforcer.setDetectionConsent(hasConsent);
