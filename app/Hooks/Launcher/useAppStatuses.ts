@@ -1,5 +1,6 @@
 import type { BlockTarget, TargetStatus } from '@Domain/Blocker/blockPolicy';
 import { dedupeTargets, getTargetKey } from '@Domain/Blocker/blockTarget';
+import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
 import { useTargetStatuses } from '@Hooks/Blocker/useTargetStatuses';
 import { useCallback, useMemo } from 'react';
 
@@ -12,5 +13,15 @@ export function useAppStatuses(
   apps: readonly { packageName: string }[],
 ): (app: { packageName: string }) => TargetStatus | undefined {
   const statuses = useTargetStatuses(useMemo(() => dedupeTargets(apps.map(toTarget)), [apps]));
-  return useCallback((app) => statuses.get(getTargetKey(toTarget(app))), [statuses]);
+  const isBlockingOff = useIsPermissionMissing('accessibility');
+
+  return useCallback(
+    (app) => {
+      const status = statuses.get(getTargetKey(toTarget(app)));
+      // Without detection the app would open, so it is not blocked. A reached limit is still true.
+      const isUnenforced = isBlockingOff && status?.block?.reason !== 'limit';
+      return status && isUnenforced ? { ...status, block: null } : status;
+    },
+    [statuses, isBlockingOff],
+  );
 }

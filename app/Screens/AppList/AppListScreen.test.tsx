@@ -106,6 +106,15 @@ describe('rows', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
+  it('does not mark an app as blocked while blocking is off', async () => {
+    await renderAppList({
+      permissions: { accessibility: false },
+      arrange: ({ stores }) => stores.blockRules.upsert(buildRule()),
+    });
+
+    expect(screen.getByLabelText('Video')).toBeOnTheScreen();
+  });
+
   it('greys out an app at its limit', async () => {
     await renderAppList({
       arrangeDevice: (device) => addVideoUsage(device, 30),

@@ -1,30 +1,29 @@
-import { SPACING } from '@Constants/layout';
 import { useStores } from '@Contexts/RuntimeContext';
 import { ThemeScope } from '@Contexts/ThemeContext';
 import { MAX_DIM_PERCENT } from '@Domain/Launcher/homeLook';
-import { usePinnedApps } from '@Hooks/Launcher/usePinnedApps';
-import { useIsLandscape } from '@Hooks/useIsLandscape';
 import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
+import { usePinnedApps } from '@Hooks/Launcher/usePinnedApps';
 import { useSystemBarStyle } from '@Hooks/useSystemBarStyle';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BANNER_HEIGHT, DefaultHomeBanner } from './Components/DefaultHomeBanner';
 import { HomeClock } from './Components/HomeClock';
 import { HomeGestures } from './Components/HomeGestures';
+import { HomeLayout } from './Components/HomeLayout';
 import { HOME_LINKS_HEIGHT, HomeLinks } from './Components/HomeLinks';
 import { type HomeSheetName, HomeSheets } from './Components/HomeSheets';
 import { NO_PINS_HINT_ROW_COUNT, NoPinsHint } from './Components/NoPinsHint';
 import { PinList } from './Components/PinList';
 import { StatusLines } from './Components/StatusLines';
 import { DIM_COLOR, resolveHomeAppearance } from './homeAppearance';
-import { fitHomeMetrics, getPinRowCount } from './homeMetrics';
 import { useHomeActions } from './Hooks/useHomeActions';
+import { useHomeMetrics } from './Hooks/useHomeMetrics';
 import { useHomeStatus } from './Hooks/useHomeStatus';
 import { useOrientationLock } from './Hooks/useOrientationLock';
 
+/** Has no background: Android draws the wallpaper behind the window. */
 export function HomeScreen(): ReactElement {
   const stores = useStores();
   const look = useStore(stores.launcherPrefs.homeLook);
@@ -35,32 +34,25 @@ export function HomeScreen(): ReactElement {
   const [sheetName, setSheetName] = useState<HomeSheetName | null>(null);
   const actions = useHomeActions(useCallback(() => setSheetName('settings'), []));
 
-  const { scheme, dimPercent, mutedTone } = useMemo(
+  const { scheme, dimPercent, mutedColor } = useMemo(
     () => resolveHomeAppearance(look, wallpaperColors),
     [look, wallpaperColors],
   );
+  const { metrics, pinRowCount } = useHomeMetrics({
+    reservedHeight: HOME_LINKS_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0),
+    homeFontScale: look.fontScale,
+    statusLineCount: status.lineCount,
+    pinCount: pins.length || NO_PINS_HINT_ROW_COUNT,
+  });
   useSystemBarStyle(scheme === 'dark' ? 'light' : 'dark');
   useOrientationLock(look.orientation);
 
-  const { height, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const isLandscape = useIsLandscape();
-  const fixedHeight =
-    insets.top + insets.bottom + HOME_LINKS_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0);
-  const content = {
-    isLandscape,
-    availableHeight: height - fixedHeight,
-    textScale: look.fontScale * fontScale,
-    statusLineCount: status.lineCount,
-    pinCount: pins.length || NO_PINS_HINT_ROW_COUNT,
-  };
-  const metrics = fitHomeMetrics(content);
-  const insetPadding = {
-    paddingTop: insets.top,
-    paddingBottom: insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const pinContent =
+    pins.length > 0 ? (
+      <PinList pins={pins} rowCount={pinRowCount} metrics={metrics} mutedColor={mutedColor} />
+    ) : (
+      <NoPinsHint mutedColor={mutedColor} onChooseApps={() => setSheetName('pinPicker')} />
+    );
 
   return (
     <>
@@ -69,27 +61,15 @@ export function HomeScreen(): ReactElement {
         style={[styles.dimLayer, { opacity: dimPercent / MAX_DIM_PERCENT }]}
       />
       <ThemeScope scheme={scheme}>
-        <HomeGestures actions={actions} style={[styles.fill, insetPadding]}>
+        <HomeGestures actions={actions}>
           {hasBanner && <DefaultHomeBanner />}
-          <View style={[styles.content, isLandscape && styles.landscapeContent]}>
-            <View style={isLandscape ? styles.landscapeHeader : { paddingTop: metrics.topGap }}>
-              <HomeClock metrics={metrics} actions={actions} />
-              {/* The pins move up into the part of Home that the settings sheet leaves in view. */}
-              {sheetName !== 'settings' && <StatusLines status={status} metrics={metrics} />}
-            </View>
-            <View style={isLandscape ? styles.landscapePins : { paddingTop: metrics.pinGap }}>
-              {pins.length > 0 ? (
-                <PinList
-                  pins={pins}
-                  rowCount={getPinRowCount(content)}
-                  metrics={metrics}
-                  mutedTone={mutedTone}
-                />
-              ) : (
-                <NoPinsHint mutedTone={mutedTone} onChooseApps={() => setSheetName('pinPicker')} />
-              )}
-            </View>
-          </View>
+          <HomeLayout
+            metrics={metrics}
+            isPreviewing={sheetName === 'settings'}
+            clock={<HomeClock metrics={metrics} actions={actions} />}
+            statusLines={<StatusLines status={status} metrics={metrics} />}
+            pins={pinContent}
+          />
           <HomeLinks />
         </HomeGestures>
       </ThemeScope>
@@ -107,10 +87,5 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  dimLayer: { position: 'absolute', inset: 0, backgroundColor: DIM_COLOR, pointerEvents: 'none' },
-  content: { flex: 1, paddingHorizontal: SPACING.xxxl },
-  landscapeContent: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl },
-  landscapeHeader: { flex: 5 },
-  landscapePins: { flex: 6 },
+  dimLayer: { ...StyleSheet.absoluteFill, backgroundColor: DIM_COLOR, pointerEvents: 'none' },
 });

@@ -6,14 +6,15 @@ import { mixColors } from '@Utils/mixColors';
 
 export const DIM_COLOR = '#000000';
 const MIN_CONTRAST_RATIO = 4.5;
+const MUTE_RATIOS = [1, 0.8, 0.6, 0.4, 0.2];
 
 export interface HomeAppearance {
   /** The theme whose text colours Home uses: `dark` has light text. */
   scheme: ColorScheme;
   /** Exceeds the chosen dim when no text colour is readable at that dim. */
   dimPercent: number;
-  /** The tone of blocked apps and their marks. `secondary` only where that is readable. */
-  mutedTone: 'primary' | 'secondary';
+  /** For blocked apps and marks: as near to the secondary text colour as stays readable. */
+  mutedColor: string;
 }
 
 type ToneSettings = Pick<HomeLook, 'textTone' | 'dimPercent'>;
@@ -28,7 +29,7 @@ function isReadable(textColor: string, colors: readonly string[], dimPercent: nu
 function resolveAutoTone(
   wallpaper: WallpaperColors | null,
   chosenDimPercent: number,
-): Omit<HomeAppearance, 'mutedTone'> {
+): Omit<HomeAppearance, 'mutedColor'> {
   const colors = wallpaper?.colors ?? [];
   // Android's hint is false when the wallpaper has dark areas, which its main colours may omit.
   const allowsDarkText = colors.length > 0 && wallpaper?.supportsDarkText !== false;
@@ -46,14 +47,16 @@ export function resolveHomeAppearance(
   settings: ToneSettings,
   wallpaper: WallpaperColors | null,
 ): HomeAppearance {
-  const { scheme, dimPercent }: Omit<HomeAppearance, 'mutedTone'> =
+  const { scheme, dimPercent }: Omit<HomeAppearance, 'mutedColor'> =
     settings.textTone === 'auto'
       ? resolveAutoTone(wallpaper, settings.dimPercent)
       : {
           scheme: settings.textTone === 'light' ? 'dark' : 'light',
           dimPercent: settings.dimPercent,
         };
-  const mutedColor = THEMES[scheme].colors.textSecondary;
-  const canMute = isReadable(mutedColor, wallpaper?.colors ?? [], dimPercent);
-  return { scheme, dimPercent, mutedTone: canMute ? 'secondary' : 'primary' };
+  const { text, textSecondary } = THEMES[scheme].colors;
+  const mutedColor = MUTE_RATIOS.map((ratio) => mixColors(textSecondary, text, ratio)).find(
+    (color) => isReadable(color, wallpaper?.colors ?? [], dimPercent),
+  );
+  return { scheme, dimPercent, mutedColor: mutedColor ?? text };
 }

@@ -6,6 +6,8 @@ export const CLOCK_LINE_HEIGHT_RATIO = 1.1;
 
 const MAX_CLOCK_SCALE = 1.15;
 const MAX_DETAIL_SCALE = 1.6;
+/** Larger labels would be truncated in a half-width column. */
+const MAX_TWO_COLUMN_SCALE = 1.15;
 const MAX_SINGLE_COLUMN_LANDSCAPE_PIN_COUNT = 4;
 
 /** Sizes in dp. Font sizes include the system's font scale. */
@@ -116,7 +118,10 @@ function interpolateToFit(
  * frame is final.
  */
 export function fitHomeMetrics(content: HomeContent): HomeMetrics {
-  const preferred = getPreferredMetrics(content.textScale);
+  const hasTwoColumns = getPinRowCount(content) < content.pinCount;
+  const preferred = getPreferredMetrics(
+    hasTwoColumns ? Math.min(content.textScale, MAX_TWO_COLUMN_SCALE) : content.textScale,
+  );
   const compact = getCompactMetrics(preferred);
   return getContentHeight(compact, content) <= content.availableHeight
     ? interpolateToFit(compact, preferred, content)

@@ -103,7 +103,14 @@ export function AlphabetIndex({ entries, maxHeight, onSelect }: AlphabetIndexPro
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+  container: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   column: { width: ALPHABET_INDEX_WIDTH, pointerEvents: 'box-only' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   bubble: {

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getSwipeDirection } from '../getSwipeDirection';
 import type { HomeActions } from '../Hooks/useHomeActions';
@@ -10,12 +11,15 @@ const LONG_PRESS_DURATION_MS = 450;
 
 interface HomeGesturesProps {
   actions: HomeActions;
-  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** An active gesture cancels the press of the control beneath it, so it can start anywhere. */
-export function HomeGestures({ actions, style, children }: HomeGesturesProps): ReactElement {
+/**
+ * Fills the window and keeps `children` inside the insets. An active gesture cancels the press of
+ * the control beneath it, so a gesture can start on a pin.
+ */
+export function HomeGestures({ actions, children }: HomeGesturesProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const gesture = useMemo(() => {
     const swipeActions = {
       up: actions.openAppList,
@@ -44,7 +48,16 @@ export function HomeGestures({ actions, style, children }: HomeGesturesProps): R
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={style}>
+      <View
+        collapsable={false}
+        style={{
+          flex: 1,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
+      >
         {children}
       </View>
     </GestureDetector>

@@ -19,7 +19,7 @@ import { StyleSheet, View } from 'react-native';
 const PERCENT = 100;
 const STEP_PERCENT = 5;
 /** Leaves the clock and the first pins in view. */
-const MAX_HEIGHT_RATIO = 0.62;
+const MAX_HEIGHT_RATIO = 0.68;
 
 const TONE_OPTIONS = [
   { value: 'auto', label: 'Auto' },

@@ -6,8 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { HomeAppearance } from '../homeAppearance';
-
 /** The hint takes about the height of this many pins. */
 export const NO_PINS_HINT_ROW_COUNT = 3;
 
@@ -18,11 +16,11 @@ const GESTURE_HINTS = [
 ];
 
 interface NoPinsHintProps {
-  mutedTone: HomeAppearance['mutedTone'];
+  mutedColor: string;
   onChooseApps(): void;
 }
 
-export function NoPinsHint({ mutedTone, onChooseApps }: NoPinsHintProps): ReactElement {
+export function NoPinsHint({ mutedColor, onChooseApps }: NoPinsHintProps): ReactElement {
   return (
     <View style={styles.hint}>
       <Touchable onPress={() => onChooseApps()} style={styles.button}>
@@ -32,7 +30,7 @@ export function NoPinsHint({ mutedTone, onChooseApps }: NoPinsHintProps): ReactE
         </Text>
       </Touchable>
       {GESTURE_HINTS.map((hint) => (
-        <Text key={hint} tone={mutedTone} maxFontSizeMultiplier={1.3}>
+        <Text key={hint} color={mutedColor} maxFontSizeMultiplier={1.3}>
           {hint}
         </Text>
       ))}

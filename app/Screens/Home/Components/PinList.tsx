@@ -7,7 +7,6 @@ import { useOpenApp } from '@Hooks/Launcher/useOpenApp';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { HomeAppearance } from '../homeAppearance';
 import type { HomeMetrics } from '../homeMetrics';
 import { HomeText } from './HomeText';
 
@@ -26,10 +25,10 @@ interface PinListProps {
   pins: readonly PinnedApp[];
   rowCount: number;
   metrics: HomeMetrics;
-  mutedTone: HomeAppearance['mutedTone'];
+  mutedColor: string;
 }
 
-export function PinList({ pins, rowCount, metrics, mutedTone }: PinListProps): ReactElement {
+export function PinList({ pins, rowCount, metrics, mutedColor }: PinListProps): ReactElement {
   const openApp = useOpenApp();
   const getStatus = useAppStatuses(pins);
   const columns = [pins.slice(0, rowCount), pins.slice(rowCount)].filter(
@@ -51,13 +50,13 @@ export function PinList({ pins, rowCount, metrics, mutedTone }: PinListProps): R
           <HomeText
             variant="pinnedApp"
             fontSize={metrics.pinFontSize}
-            tone={obstacleMark === null ? 'primary' : mutedTone}
+            color={obstacleMark === null ? undefined : mutedColor}
             style={styles.label}
           >
             {pin.displayLabel}
           </HomeText>
           {marks.length > 0 && (
-            <HomeText fontSize={MARK_FONT_SIZE} tone={mutedTone} style={styles.mark}>
+            <HomeText fontSize={MARK_FONT_SIZE} color={mutedColor} style={styles.mark}>
               {marks.join(' · ')}
             </HomeText>
           )}

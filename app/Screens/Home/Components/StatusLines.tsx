@@ -18,6 +18,7 @@ import type { HomeStatus } from '../Hooks/useHomeStatus';
 import { getFontStyle, HomeText } from './HomeText';
 
 const MARKER_SIZE = 14;
+const WORD_GAP_RATIO = 0.32;
 
 interface StatusLineProps {
   metrics: HomeMetrics;
@@ -35,7 +36,7 @@ function StatusLine({ metrics, marker, title, onPress, children }: StatusLinePro
     <Touchable
       hitSlop={Math.max(0, MIN_TOUCH_TARGET - statusRowHeight) / 2}
       onPress={onPress}
-      style={[styles.line, { minHeight: statusRowHeight }]}
+      style={[styles.line, { minHeight: statusRowHeight, gap: statusFontSize * WORD_GAP_RATIO }]}
     >
       <View style={styles.marker}>{marker}</View>
       <HomeText fontSize={statusFontSize} weight="medium" style={styles.title}>
@@ -122,7 +123,7 @@ export function StatusLines({ status, metrics }: StatusLinesProps): ReactElement
 
 const styles = StyleSheet.create({
   lines: { alignItems: 'flex-start' },
-  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   marker: { width: MARKER_SIZE, alignItems: 'center', marginLeft: -3, marginRight: SPACING.xs },
   title: { flexShrink: 1 },
   detail: { flexShrink: 0 },
