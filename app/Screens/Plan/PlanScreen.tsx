@@ -3,6 +3,7 @@ import { Screen } from '@Components/Screen';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { SettingsButton } from '@Components/SettingsButton';
 import { TabHeader } from '@Components/TabHeader';
+import { VoiceCaptureButton } from '@Components/Voice/VoiceCaptureButton';
 import { SCREEN_MARGIN, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/RuntimeContext';
 import { getPeriodRange, type PeriodUnit } from '@Domain/Time/period';
@@ -73,6 +74,7 @@ export function PlanScreen(): ReactElement {
       header={
         <TabHeader {...(view === 'day' ? getDayTitle(date, today, formatter) : { title: 'Plan' })}>
           {isLandscape && viewControls}
+          <VoiceCaptureButton date={date} />
           <SharePlanButton date={date} />
           <SettingsButton />
         </TabHeader>
