@@ -13,7 +13,7 @@ export const SURFACE_LABELS: Record<ShortFormSurface, string> = {
 };
 
 /** "4 apps and short videos blocked". */
-export function describeTargets(targets: readonly BlockTarget[]): string {
+function describeTargets(targets: readonly BlockTarget[]): string {
   const appCount = targets.filter(({ type }) => type === 'app').length;
   const hasShortForm = appCount < targets.length;
   if (appCount === 0) {

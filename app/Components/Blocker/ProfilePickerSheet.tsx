@@ -1,4 +1,4 @@
-import { OptionSheet, type SheetOption } from '@Components/OptionSheet';
+import { OptionSheet } from '@Components/OptionSheet';
 import { useStores } from '@Contexts/RuntimeContext';
 import { resolveProfile } from '@Domain/Blocker/blockProfile';
 import { useBlockProfiles } from '@Hooks/Blocker/useBlockProfiles';
@@ -9,25 +9,19 @@ import { useStore } from 'zustand';
 
 interface ProfilePickerSheetProps {
   isVisible: boolean;
-  selectedProfileId: string | null;
+  selectedProfileId: string;
   onSelect(profileId: string): void;
-  /** Adds a first option for having no profile. */
-  onClear?(): void;
   onClose(): void;
 }
 
-const NO_PROFILE_OPTION = { value: null, label: 'Not protected', subtitle: 'Nothing blocked' };
-
 export function ProfilePickerSheet({
   selectedProfileId,
-  onSelect,
-  onClear,
   ...sheetProps
 }: ProfilePickerSheetProps): ReactElement {
   const navigation = useNavigation();
   const rules = useStore(useStores().blockRules);
   const profiles = useBlockProfiles();
-  const options: SheetOption<string | null>[] = profiles.map((profile) => ({
+  const options = profiles.map((profile) => ({
     value: profile.id,
     label: profile.name,
     subtitle: describeProfile(profile, rules),
@@ -38,9 +32,8 @@ export function ProfilePickerSheet({
       {...sheetProps}
       title="Block profile"
       action={{ label: 'New profile', onPress: () => navigation.navigate('BlockProfileEditor') }}
-      options={onClear ? [NO_PROFILE_OPTION, ...options] : options}
-      selectedValue={selectedProfileId && resolveProfile(profiles, selectedProfileId).id}
-      onSelect={(profileId) => (profileId === null ? onClear?.() : onSelect(profileId))}
+      options={options}
+      selectedValue={resolveProfile(profiles, selectedProfileId).id}
     />
   );
 }

@@ -41,8 +41,6 @@ export const blockRuleSchema = v.pipe(
 
 export type BlockRule = v.InferOutput<typeof blockRuleSchema>;
 
-export type ActiveDuring = BlockRule['activeDuring'];
-
 export type RuleWindow = Extract<ActiveWindow, { type: 'always' | 'daily' }>;
 
 /** Returns an enabled rule without a limit or a schedule. */

@@ -38,10 +38,6 @@ export function getTrustedInstant({ clockAnchor }: BlockerState, now: Instant): 
     : now;
 }
 
-export function isBlockingPaused({ pausedUntil }: BlockerState, now: Instant): boolean {
-  return pausedUntil !== null && getRemainingMs(pausedUntil, now) > 0;
-}
-
 export function getPausesToday(state: BlockerState, now: Instant): number {
   const resetAt = state.pauseCountResetAt;
   const remainingMs = resetAt === null ? 0 : getRemainingMs(resetAt, now);

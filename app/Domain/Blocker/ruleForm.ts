@@ -30,7 +30,7 @@ export const DEFAULT_RULE_FORM: RuleForm = {
 };
 
 /** A profile blocks its targets outright, so a focus-only rule has no limit. */
-export function usesLimit({ hasLimit, activeDuring }: RuleForm): boolean {
+function usesLimit({ hasLimit, activeDuring }: RuleForm): boolean {
   return hasLimit && activeDuring !== 'focusOnly';
 }
 

@@ -1,26 +1,20 @@
 import { BackHeader } from '@Components/BackHeader';
+import { DeleteButton } from '@Components/Blocker/DeleteButton';
 import { SessionLockBanner } from '@Components/Blocker/SessionLockBanner';
 import { Button } from '@Components/Button';
-import { IconButton } from '@Components/IconButton';
 import { ListGroup } from '@Components/ListGroup';
 import { FormScreen } from '@Components/Screen';
 import { SwitchRow } from '@Components/Switch';
 import { TextField } from '@Components/TextField';
 import { useServices, useStores } from '@Contexts/RuntimeContext';
-import {
-  type BlockProfile,
-  DEFAULT_PROFILE_ID,
-  listProfileTargets,
-} from '@Domain/Blocker/blockProfile';
+import { DEFAULT_PROFILE_ID, listProfileTargets } from '@Domain/Blocker/blockProfile';
 import { fromProfileForm, type ProfileForm, profileFormSchema } from '@Domain/Blocker/profileForm';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useBlockProfiles } from '@Hooks/Blocker/useBlockProfiles';
-import { useConfirmUnlessStrict } from '@Hooks/Blocker/useConfirmUnlessStrict';
 import { useGuardedSave } from '@Hooks/Blocker/useGuardedSave';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import { useRouteParams } from '@Hooks/useRouteParams';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -32,7 +26,6 @@ export function BlockProfileEditorScreen(): ReactElement {
   const { blockProfiles, blockRules } = useStores();
   const { ids } = useServices();
   const saveGuarded = useGuardedSave();
-  const confirmUnlessStrict = useConfirmUnlessStrict();
   const previous = useBlockProfiles().find(({ id }) => id === params?.profileId) ?? null;
   const [profileId] = useState(() => previous?.id ?? ids.createId());
   const isDefault = profileId === DEFAULT_PROFILE_ID;
@@ -63,29 +56,20 @@ export function BlockProfileEditorScreen(): ReactElement {
     }
   }
 
-  async function confirmDeletion(profile: BlockProfile): Promise<void> {
-    const isConfirmed = await confirmUnlessStrict({
-      title: 'Delete this profile?',
-      message: 'Its rules are kept. Tasks that use it switch to the default profile.',
-      confirmLabel: 'Delete',
-    });
-    const change = { type: 'profile', previous: profile, next: null } as const;
-    if (isConfirmed && (await saveGuarded(change, () => blockProfiles.remove(profile.id)))) {
-      closeEditor();
-    }
-  }
-
   return (
     <FormScreen
       header={
         <BackHeader title={params ? 'Edit profile' : 'New profile'}>
           {previous && !isDefault && (
-            <IconButton
-              variant="plain"
-              tone="danger"
-              icon={Trash}
-              label="Delete profile"
-              onPress={() => confirmDeletion(previous)}
+            <DeleteButton
+              noun="profile"
+              message="Its rules are kept. Tasks that use it switch to the default profile."
+              onDelete={() =>
+                saveGuarded({ type: 'profile', previous, next: null }, () =>
+                  blockProfiles.remove(profileId),
+                )
+              }
+              onDeleted={closeEditor}
             />
           )}
         </BackHeader>

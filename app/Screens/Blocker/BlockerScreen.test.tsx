@@ -18,6 +18,15 @@ function renderBlocker({ rules = [buildRule()], strictMode = false, ...options }
 
 const getRuleSwitch = () => screen.getByRole('switch', { name: 'Video rule' });
 
+it('counts the opens that were stopped today', async () => {
+  const app = await renderBlocker();
+  await app.openApp('Video');
+
+  await runAndSettle(() => app.device.foreground.showLauncher());
+
+  expect(screen.getByText('1 open stopped today')).toBeOnTheScreen();
+});
+
 describe('rules', () => {
   it('shows the empty state without rules', async () => {
     await renderBlocker({ rules: [] });
@@ -55,6 +64,15 @@ describe('rules', () => {
     await renderBlocker({ rules, permissions: { usage: false } });
 
     expect(screen.getByText('30m a day · Needs usage access')).toBeOnTheScreen();
+  });
+
+  it('counts a limit once usage access is allowed', async () => {
+    const rules = [buildRule({ dailyLimitMinutes: 30 })];
+    await renderBlocker({ rules, permissions: { usage: false } });
+
+    await pressByRole('button', 'Allow');
+
+    expect(screen.getByText('30m left of 30m')).toBeOnTheScreen();
   });
 
   it('stops blocking an app whose rule is turned off', async () => {

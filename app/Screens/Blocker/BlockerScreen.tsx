@@ -1,6 +1,8 @@
+import { StoppedOpens } from '@Components/Insights/StoppedOpens';
 import { ScrollScreen } from '@Components/Screen';
 import { SettingsButton } from '@Components/SettingsButton';
 import { TabHeader } from '@Components/TabHeader';
+import { useToday } from '@Hooks/useClock';
 import type { ReactElement } from 'react';
 
 import { ProfileSection } from './Components/ProfileSection';
@@ -9,6 +11,8 @@ import { StatusCard } from './Components/StatusCard';
 import { StrictModeRow } from './Components/StrictModeRow';
 
 export function BlockerScreen(): ReactElement {
+  const today = useToday();
+
   return (
     <ScrollScreen
       header={
@@ -20,6 +24,7 @@ export function BlockerScreen(): ReactElement {
       <StatusCard />
       <StrictModeRow />
       <RuleSection />
+      <StoppedOpens title="Opens stopped today" startDate={today} />
       <ProfileSection />
     </ScrollScreen>
   );

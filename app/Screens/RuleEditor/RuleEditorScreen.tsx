@@ -1,8 +1,8 @@
 import { BackHeader } from '@Components/BackHeader';
 import { Banner } from '@Components/Banner';
+import { DeleteButton } from '@Components/Blocker/DeleteButton';
 import { SessionLockBanner } from '@Components/Blocker/SessionLockBanner';
 import { Button } from '@Components/Button';
-import { IconButton } from '@Components/IconButton';
 import { FormScreen } from '@Components/Screen';
 import { useServices, useStores } from '@Contexts/RuntimeContext';
 import { type BlockRule, findLimitRule } from '@Domain/Blocker/blockRule';
@@ -12,12 +12,10 @@ import {
   type RuleForm,
   toRuleForm,
 } from '@Domain/Blocker/ruleForm';
-import { useConfirmUnlessStrict } from '@Hooks/Blocker/useConfirmUnlessStrict';
 import { useExemptPackageNames } from '@Hooks/Blocker/useExemptPackageNames';
 import { useRuleActions } from '@Hooks/Blocker/useGuardedSave';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import { useRouteParams } from '@Hooks/useRouteParams';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
 import { LimitFields } from './Components/LimitFields';
@@ -60,7 +58,6 @@ export function RuleEditorScreen(): ReactElement {
   const { storedRule, id, enabled, initialForm } = useRuleDraft();
   const { fields, isDirty, submit } = useRuleForm(initialForm);
   const { saveRule, deleteRule } = useRuleActions();
-  const confirmUnlessStrict = useConfirmUnlessStrict();
   const closeEditor = useDiscardGuard(isDirty);
   const { targetType, packageName, activeDuring } = fields.values;
   const isExempt = useExemptPackageNames().includes(packageName) && targetType === 'app';
@@ -71,28 +68,16 @@ export function RuleEditorScreen(): ReactElement {
     }
   }
 
-  async function confirmDeletion(rule: BlockRule): Promise<void> {
-    const isConfirmed = await confirmUnlessStrict({
-      title: 'Delete this rule?',
-      message: 'It also leaves every block profile.',
-      confirmLabel: 'Delete',
-    });
-    if (isConfirmed && (await deleteRule(rule))) {
-      closeEditor();
-    }
-  }
-
   return (
     <FormScreen
       header={
         <BackHeader title={storedRule ? 'Edit rule' : 'New rule'}>
           {storedRule && (
-            <IconButton
-              variant="plain"
-              tone="danger"
-              icon={Trash}
-              label="Delete rule"
-              onPress={() => confirmDeletion(storedRule)}
+            <DeleteButton
+              noun="rule"
+              message="It also leaves every block profile."
+              onDelete={() => deleteRule(storedRule)}
+              onDeleted={closeEditor}
             />
           )}
         </BackHeader>

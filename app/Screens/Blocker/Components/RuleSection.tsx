@@ -1,4 +1,4 @@
-import { Banner } from '@Components/Banner';
+import { UsageAccessBanner } from '@Components/Blocker/UsageAccessBanner';
 import { EmptyState } from '@Components/EmptyState';
 import { ListGroup } from '@Components/ListGroup';
 import { SectionHeader } from '@Components/SectionHeader';
@@ -40,13 +40,7 @@ export function RuleSection(): ReactElement {
   }
   return (
     <>
-      {rules.some(needsUsageAccess) && (
-        <Banner
-          tone="warning"
-          message="Daily limits need usage access to count your time."
-          action={{ label: 'Allow', onPress: () => navigation.navigate('Permissions') }}
-        />
-      )}
+      {rules.some(needsUsageAccess) && <UsageAccessBanner />}
       <SectionHeader title="Rules" action={addAction} />
       <ListGroup>
         {rules.map((rule) => (

@@ -9,6 +9,8 @@ import { getToneColor, type Tone } from '@Constants/theme';
 import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { Instant } from '@Domain/Time/instant';
+import { useStoppedOpenCounts } from '@Hooks/Insights/useUsageHistory';
+import { useToday } from '@Hooks/useClock';
 import { usePermissionState } from '@Hooks/usePermissionState';
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@Utils/formatCount';
@@ -92,7 +94,8 @@ function PausedStatus({ deadline }: { deadline: Instant }): ReactElement {
 }
 
 function ActiveStatus(): ReactElement {
-  const stoppedOpenCount = 0;
+  const { blockedCount, dismissedCount } = useStoppedOpenCounts(useToday());
+  const stoppedOpenCount = blockedCount + dismissedCount;
 
   return (
     <StatusFrame

@@ -1,11 +1,10 @@
-import { Banner } from '@Components/Banner';
+import { UsageAccessBanner } from '@Components/Blocker/UsageAccessBanner';
 import { Chip, ChipGroup } from '@Components/Chip';
 import { SectionHeader } from '@Components/SectionHeader';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { Text } from '@Components/Text';
 import { TextField } from '@Components/TextField';
 import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
-import { useNavigation } from '@react-navigation/native';
 import { formatMinutes } from '@Utils/formatDuration';
 import type { ReactElement } from 'react';
 
@@ -19,7 +18,6 @@ const MODE_OPTIONS = [
 const PRESET_LIMIT_MINUTES = [15, 30, 45, 60, 120];
 
 export function LimitFields({ values, errors, setField }: RuleFields): ReactElement {
-  const navigation = useNavigation();
   const needsUsageAccess = useIsPermissionMissing('usage') && values.targetType === 'app';
 
   return (
@@ -51,13 +49,7 @@ export function LimitFields({ values, errors, setField }: RuleFields): ReactElem
               />
             ))}
           </ChipGroup>
-          {needsUsageAccess && (
-            <Banner
-              tone="warning"
-              message="A daily limit needs usage access to count your time."
-              action={{ label: 'Allow', onPress: () => navigation.navigate('Permissions') }}
-            />
-          )}
+          {needsUsageAccess && <UsageAccessBanner />}
         </>
       ) : (
         <Text variant="detail" tone="secondary">
