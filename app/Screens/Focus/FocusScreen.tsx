@@ -5,6 +5,7 @@ import { TimerHeading } from '@Components/Focus/TimerHeading';
 import { TimerRing } from '@Components/Focus/TimerRing';
 import { ScrollScreen } from '@Components/Screen';
 import { SettingsButton } from '@Components/SettingsButton';
+import { SocialButton } from '@Components/Social/SocialButton';
 import { TabHeader } from '@Components/TabHeader';
 import { sumFocusMinutes } from '@Domain/Focus/focusSession';
 import { useFocusSessionsOnDate } from '@Hooks/Focus/useFocusHistory';
@@ -51,6 +52,7 @@ export function FocusScreen(): ReactElement {
           title="Focus"
           subtitle={focusMinutes > 0 ? `${formatMinutes(focusMinutes)} today` : undefined}
         >
+          <SocialButton />
           <SettingsButton />
         </TabHeader>
       }
