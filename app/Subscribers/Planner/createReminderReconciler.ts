@@ -4,11 +4,14 @@ import {
   MAX_SCHEDULED_REMINDERS,
   type TaskWithReminder,
 } from '@Domain/Planner/reminders';
-import { getEndMinute } from '@Domain/Planner/task';
+import { getEndMinute, type Task } from '@Domain/Planner/task';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@Domain/Time/units';
 import type { Reminder } from '@Services/Notifications/NotificationService';
+import type { AppStores } from '@Stores/createAppStores';
 import type { AppRuntime } from '@Subscribers/AppRuntime';
 import { createTimeFormatter } from '@Utils/createTimeFormatter';
+
+const MAX_CACHED_START_COUNT = 1000;
 
 /** `taskId` and `taskDate` are part of the id, so they need no comparison. */
 function isSameReminder(first: Reminder, second: Reminder | undefined): boolean {
@@ -20,7 +23,25 @@ function isSameReminder(first: Reminder, second: Reminder | undefined): boolean 
   );
 }
 
-function listExpectedReminders({ services, stores }: AppRuntime): Reminder[] {
+/** `toEpochMs` is a native call, and nearly every start is the same as in the previous run. */
+function createStartConverter({ services, stores }: AppRuntime): (task: Task) => number {
+  const epochMsByStart = new Map<string, number>();
+
+  return ({ date, startMinute }) => {
+    const key = `${stores.clock.getState().timeZone} ${date} ${startMinute}`;
+    const epochMs = epochMsByStart.get(key) ?? services.clock.toEpochMs(date, startMinute);
+    if (epochMsByStart.size >= MAX_CACHED_START_COUNT) {
+      epochMsByStart.clear();
+    }
+    epochMsByStart.set(key, epochMs);
+    return epochMs;
+  };
+}
+
+function listExpectedReminders(
+  stores: AppStores,
+  getStartEpochMs: (task: Task) => number,
+): Reminder[] {
   const clockState = stores.clock.getState();
   const formatter = createTimeFormatter(clockState);
   const isExact = stores.permissions.getState().states?.exactAlarms === 'granted';
@@ -31,8 +52,7 @@ function listExpectedReminders({ services, stores }: AppRuntime): Reminder[] {
     const times = formatter.formatTimeRange(startMinute, getEndMinute(task));
     return {
       id: `${date}/${id}`,
-      triggerEpochMs:
-        services.clock.toEpochMs(date, startMinute) - reminderOffsetMinutes * MS_PER_MINUTE,
+      triggerEpochMs: getStartEpochMs(task) - reminderOffsetMinutes * MS_PER_MINUTE,
       isExact,
       title: task.title,
       body: `${day}${times} · ${CATEGORY_LABELS[task.category]}`,
@@ -47,6 +67,7 @@ function listExpectedReminders({ services, stores }: AppRuntime): Reminder[] {
 export function createReminderReconciler(runtime: AppRuntime): () => Promise<void> {
   const { notifications, clock } = runtime.services;
   const { permissions } = runtime.stores;
+  const getStartEpochMs = createStartConverter(runtime);
   // A force stop deletes the alarms but not Notifee's list of them, so the first run sets them all.
   let areAlarmsKnownSet = false;
 
@@ -56,7 +77,7 @@ export function createReminderReconciler(runtime: AppRuntime): () => Promise<voi
     }
     const scheduled = await notifications.listScheduledReminders();
     const scheduledById = new Map(scheduled.map((reminder) => [reminder.id, reminder]));
-    const expected = listExpectedReminders(runtime);
+    const expected = listExpectedReminders(runtime.stores, getStartEpochMs);
     const nowMs = clock.getInstant().epochMs;
 
     const upcoming = expected
