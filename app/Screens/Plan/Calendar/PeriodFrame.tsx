@@ -1,4 +1,5 @@
 import { PeriodNavigator } from '@Components/PeriodNavigator';
+import { SwipeArea } from '@Components/SwipeArea';
 import { SCREEN_MARGIN, SPACING } from '@Constants/layout';
 import { getPeriodRange, type PeriodUnit, shiftPeriod } from '@Domain/Time/period';
 import type { IsoDate } from '@Domain/Time/types';
@@ -6,8 +7,6 @@ import { useToday } from '@Hooks/useClock';
 import { useTimeFormatter } from '@Hooks/useTimeFormatter';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { SwipeArea } from '../Components/SwipeArea';
 
 export interface CalendarViewProps {
   /** Any date in the period to show. */

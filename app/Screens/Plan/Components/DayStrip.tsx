@@ -1,3 +1,4 @@
+import { SwipeArea } from '@Components/SwipeArea';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
@@ -10,8 +11,6 @@ import { useTimeFormatter } from '@Hooks/useTimeFormatter';
 import { formatWeekdayName } from '@Utils/calendarNames';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { SwipeArea } from './SwipeArea';
 
 const MAX_FONT_SCALE = 1.3;
 

@@ -1,4 +1,5 @@
 import { DaySummary } from '@Components/Insights/DaySummary';
+import { SwipeArea } from '@Components/SwipeArea';
 import { addDays } from '@Domain/Time/isoDate';
 import type { IsoDate } from '@Domain/Time/types';
 import { useToday } from '@Hooks/useClock';
@@ -8,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { DayStrip } from './DayStrip';
 import { LeftOvers } from './LeftOvers';
-import { SwipeArea } from './SwipeArea';
 import { Timeline } from './Timeline';
 
 interface DayViewProps {
