@@ -20,8 +20,11 @@ test('Open appears when the countdown ends, and opens the app', async ({ phone, 
   await expect(page.getByRole('region', { name: 'Chat app' })).toBeVisible();
 });
 
-test('Not now returns to Home at once', async ({ phone, page }) => {
+test('Not now returns to Home at once and records a dismissed open', async ({ phone, page }) => {
   await getButton(page, 'Not now').click();
 
   await expect.poll(() => phone.getRouteName()).toBe('Home');
+  expect(
+    await phone.evaluate(({ stores }) => stores.usage.stoppedOpens.read('2027-01-12')),
+  ).toMatchObject([{ type: 'dismissedOpen', packageName: 'com.example.chat' }]);
 });

@@ -4,7 +4,7 @@ import { MAX_DIM_PERCENT } from '@Domain/Launcher/homeLook';
 import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
 import { usePinnedApps } from '@Hooks/Launcher/usePinnedApps';
 import { useSystemBarStyle } from '@Hooks/useSystemBarStyle';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -13,13 +13,14 @@ import { HomeClock } from './Components/HomeClock';
 import { HomeGestures } from './Components/HomeGestures';
 import { HomeLayout } from './Components/HomeLayout';
 import { HOME_LINKS_HEIGHT, HomeLinks } from './Components/HomeLinks';
-import { type HomeSheetName, HomeSheets } from './Components/HomeSheets';
+import { HomeSheets } from './Components/HomeSheets';
 import { NO_PINS_HINT_ROW_COUNT, NoPinsHint } from './Components/NoPinsHint';
 import { PinList } from './Components/PinList';
 import { StatusLines } from './Components/StatusLines';
 import { DIM_COLOR, resolveHomeAppearance } from './homeAppearance';
 import { useHomeActions } from './Hooks/useHomeActions';
 import { useHomeMetrics } from './Hooks/useHomeMetrics';
+import { useHomeSheetName } from './Hooks/useHomeSheetName';
 import { useHomeStatus } from './Hooks/useHomeStatus';
 import { useOrientationLock } from './Hooks/useOrientationLock';
 
@@ -31,8 +32,8 @@ export function HomeScreen(): ReactElement {
   const pins = usePinnedApps();
   const status = useHomeStatus();
   const hasBanner = useIsPermissionMissing('home');
-  const [sheetName, setSheetName] = useState<HomeSheetName | null>(null);
-  const actions = useHomeActions(useCallback(() => setSheetName('settings'), []));
+  const [sheetName, setSheetName] = useHomeSheetName();
+  const actions = useHomeActions(useCallback(() => setSheetName('settings'), [setSheetName]));
 
   const { scheme, dimPercent, mutedColor } = useMemo(
     () => resolveHomeAppearance(look, wallpaperColors),

@@ -62,6 +62,14 @@ describe('look', () => {
     expect(getDimLayer()).toHaveStyle({ opacity: 0.85 });
   });
 
+  it('opens the sheet from a route parameter, until Done is pressed', async () => {
+    await renderApp({ route: ['Home', { opensHomeLook: true }] });
+
+    await pressByRole('button', 'Done');
+
+    expect(screen.queryByText('Home look')).not.toBeOnTheScreen();
+  });
+
   it('closes the sheet on the Home event', async () => {
     const app = await renderSettings();
 

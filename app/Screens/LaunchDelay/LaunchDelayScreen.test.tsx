@@ -1,6 +1,6 @@
+import { confirmPhrase } from '@test/confirmPhrase';
 import { getLaunchedLabels, pinApps } from '@test/factories/launcher';
 import { buildTask, storeTasks } from '@test/factories/task';
-import { confirmPhrase } from '@test/confirmPhrase';
 import { chooseAppAction, setSlider } from '@test/launcherInteractions';
 import { renderApp, runAndSettle } from '@test/renderApp';
 import { pressByRole } from '@test/renderScreen';
@@ -99,6 +99,44 @@ describe('opening an app with a delay', () => {
     await runAndSettle(() => installedApps.uninstall(installedApps.getApp('Video')));
 
     expect(app.getRouteName()).toBe('Home');
+  });
+});
+
+describe('usage', () => {
+  const listStoppedOpens = ({ stores }) => stores.usage.stoppedOpens.read('2027-01-12');
+
+  it('shows today’s time and opens', async () => {
+    const app = await renderApp({ arrange: arrangeDelay });
+    await app.openApp('Video');
+    await app.advanceTime({ minutes: 12 });
+    await app.pressHome();
+
+    await pressByRole('button', 'Video');
+
+    expect(screen.getByText('12m today · 1 open')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Not now', () => pressByRole('button', 'Not now')],
+    ['Back', (app) => app.pressBack()],
+    ['the Home event', (app) => app.pressHome()],
+  ])('records one dismissed open on %s', async (_, dismiss) => {
+    const app = await renderCountdown();
+
+    await dismiss(app);
+
+    expect(listStoppedOpens(app)).toMatchObject([
+      { type: 'dismissedOpen', packageName: 'com.example.video' },
+    ]);
+  });
+
+  it('records no dismissed open when the app is opened', async () => {
+    const app = await renderCountdown();
+    await app.advanceTime({ seconds: 10 });
+
+    await pressByRole('button', 'Open');
+
+    expect(listStoppedOpens(app)).toEqual([]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { Button } from '@Components/Button';
 import { SplitLayout } from '@Components/Focus/SplitLayout';
+import { AppUsageToday } from '@Components/Insights/AppUsageToday';
 import { ScrollScreen } from '@Components/Screen';
 import { Text } from '@Components/Text';
 import { SPACING } from '@Constants/layout';
@@ -17,6 +18,7 @@ import { useStore } from 'zustand';
 
 import { DelayRing } from './Components/DelayRing';
 import { TaskReminder } from './Components/TaskReminder';
+import { useRecordDismissal } from './Hooks/useRecordDismissal';
 
 const RING_SIZE = 210;
 /** The height of a large Button, kept free so that "Not now" does not move when "Open" appears. */
@@ -53,6 +55,7 @@ function DelayView({ app, delaySeconds, onOpen, onDismiss }: DelayViewProps): Re
       <Text role="heading" variant="title" align="center" numberOfLines={3}>
         Open {app.displayLabel}?
       </Text>
+      <AppUsageToday packageName={app.packageName} />
     </View>
   );
 
@@ -61,7 +64,7 @@ function DelayView({ app, delaySeconds, onOpen, onDismiss }: DelayViewProps): Re
       <SplitLayout
         isCentered
         heading={heading}
-        ring={
+        figure={
           <DelayRing
             delaySeconds={delaySeconds}
             size={RING_SIZE}
@@ -79,12 +82,14 @@ function AppDelay({ app }: { app: LabelledApp }): ReactElement {
   const { lifecycle } = useServices();
   const launchApp = useLaunchApp();
   const returnHome = useReturnHome();
+  const cancelDismissal = useRecordDismissal(app.packageName);
   const delaySeconds = useDelaySeconds(app.packageName) ?? MIN_DELAY_SECONDS;
   // Time spent elsewhere is not a wait, so each return mounts a new countdown.
   const [resumeCount, setResumeCount] = useState(0);
   useEffect(() => lifecycle.onResume(() => setResumeCount((count) => count + 1)), [lifecycle]);
 
   async function openApp(): Promise<void> {
+    cancelDismissal();
     await launchApp(app);
     returnHome();
   }

@@ -1,22 +1,21 @@
 import { Text } from '@Components/Text';
-import { tryAction } from '@Components/Toast/trySave';
 import { Touchable } from '@Components/Touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SCREEN_MARGIN, SPACING } from '@Constants/layout';
-import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useRequestPermission } from '@Hooks/Permissions/useRequestPermission';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const BANNER_HEIGHT = MIN_TOUCH_TARGET;
 
 export function DefaultHomeBanner(): ReactElement {
-  const { permissions } = useStores();
+  const requestPermission = useRequestPermission();
   const { colors } = useTheme();
 
   return (
     <Touchable
       aria-label="Set as home app"
-      onPress={() => tryAction(() => permissions.request('home'), 'Couldn’t open that setting.')}
+      onPress={() => requestPermission('home')}
       style={styles.target}
     >
       <View style={[styles.banner, { backgroundColor: colors.surface }]}>

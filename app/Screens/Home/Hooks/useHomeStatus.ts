@@ -1,8 +1,8 @@
 import { useStores } from '@Contexts/RuntimeContext';
 import { getPhaseTimer } from '@Domain/Focus/focusPhase';
 import type { Task } from '@Domain/Planner/task';
-import { useNextTask } from '@Hooks/Planner/useTasks';
 import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
+import { useNextTask } from '@Hooks/Planner/useTasks';
 import { useStore } from 'zustand';
 
 /** Which of the lines below the date Home shows. */
