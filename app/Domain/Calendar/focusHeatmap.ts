@@ -1,13 +1,11 @@
 import type { IsoDate } from '@Domain/Time/types';
 
 /** The focus minutes at which each level starts. They are fixed, so that years can be compared. */
-export const HEAT_LEVEL_MINUTES = [0, 1, 30, 60, 120] as const;
+export const HEAT_LEVEL_MINUTES = [0, 1, 60, 120, 180] as const;
 
 /** Returns an index of `HEAT_LEVEL_MINUTES`. */
 export function getHeatLevel(minutes: number): number {
-  return (
-    HEAT_LEVEL_MINUTES.filter((levelMinutes) => Math.round(minutes) >= levelMinutes).length - 1
-  );
+  return HEAT_LEVEL_MINUTES.filter((levelMinutes) => minutes >= levelMinutes).length - 1;
 }
 
 export interface FocusDay {

@@ -50,7 +50,7 @@ function WeekBlock({ block }: { block: BlockLayout }): ReactElement {
           numberOfLines={1}
           ellipsizeMode={isLandscape ? 'tail' : 'clip'}
           maxFontSizeMultiplier={1}
-          style={[styles.title, task.status !== 'planned' && styles.finishedTitle]}
+          style={[styles.title, isSkipped && styles.skippedTitle]}
         >
           {line}
         </Text>
@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: 7,
   },
   title: { fontSize: 11, lineHeight: LINE_HEIGHT },
-  finishedTitle: { textDecorationLine: 'line-through' },
+  skippedTitle: { textDecorationLine: 'line-through' },
   nowLine: { position: 'absolute', left: 0, right: 0, height: 2, borderRadius: 1 },
 });

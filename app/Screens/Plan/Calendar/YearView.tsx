@@ -7,10 +7,12 @@ import type { IsoDate } from '@Domain/Time/types';
 import { useFocusMinutesByDate } from '@Hooks/Focus/useFocusHistory';
 import { useBottomClearance } from '@Hooks/useBottomClearance';
 import { useIsLandscape } from '@Hooks/useIsLandscape';
+import { formatMinutes } from '@Utils/formatDuration';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FocusMonthSheet } from './FocusMonthSheet';
+import { HeatLegend } from './HeatLegend';
 import { MonthHeatmap } from './MonthHeatmap';
 import { type CalendarViewProps, PeriodFrame } from './PeriodFrame';
 import { YearSummaryCard } from './YearSummaryCard';
@@ -20,14 +22,18 @@ export function YearView({ date, onDateChange, onOpenDay }: CalendarViewProps): 
   const paddingBottom = useBottomClearance();
   const isLandscape = useIsLandscape();
   const [enlargedMonthStart, setEnlargedMonthStart] = useState<IsoDate | null>(null);
+  const summary = summarizeFocus(minutesByDate);
+  const hasFocus = summary.focusDayCount > 0;
+  const year = String(getYear(date));
+  const title = hasFocus ? `${year} · ${formatMinutes(summary.totalMinutes)} of focus` : year;
 
   return (
-    <PeriodFrame unit="year" title={String(getYear(date))} date={date} onDateChange={onDateChange}>
+    <PeriodFrame unit="year" title={title} date={date} onDateChange={onDateChange}>
       <ScrollView
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
-        <YearSummaryCard summary={summarizeFocus(minutesByDate)} />
+        {hasFocus ? <HeatLegend /> : <YearSummaryCard summary={summary} />}
         <View style={styles.months}>
           {listMonthStarts(date).map((monthStart) => (
             <View key={monthStart} style={isLandscape ? styles.sixth : styles.third}>
@@ -39,6 +45,7 @@ export function YearView({ date, onDateChange, onOpenDay }: CalendarViewProps): 
             </View>
           ))}
         </View>
+        {hasFocus && <YearSummaryCard summary={summary} />}
       </ScrollView>
       {enlargedMonthStart !== null && (
         <FocusMonthSheet
@@ -53,7 +60,7 @@ export function YearView({ date, onDateChange, onOpenDay }: CalendarViewProps): 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   months: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6 },
   third: { width: '33.3%' },
   sixth: { width: '16.6%' },
