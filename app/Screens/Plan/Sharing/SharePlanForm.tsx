@@ -3,6 +3,7 @@ import { CategoryDot } from '@Components/CategoryDot';
 import { CheckboxRow } from '@Components/ChoiceRow';
 import { EmptyState } from '@Components/EmptyState';
 import { ListGroup } from '@Components/ListGroup';
+import { SendPlanToPartner } from '@Components/Social/SendPlanToPartner';
 import { Text } from '@Components/Text';
 import { tryAction } from '@Components/Toast/trySave';
 import { useServices } from '@Contexts/RuntimeContext';
@@ -86,6 +87,7 @@ export function SharePlanForm({ date, onDone }: { date: IsoDate; onDone(): void 
           sharePlan(() => share.shareFile(createCalendarFile(date, selectedTasks, clock)))
         }
       />
+      <SendPlanToPartner date={date} tasks={selectedTasks} onSent={onDone} />
     </>
   );
 }
