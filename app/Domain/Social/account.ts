@@ -1,7 +1,12 @@
 import { isoDateSchema } from '@Domain/Time/isoDate';
 import * as v from 'valibot';
 
-import { type Profile, profileSchema, publicProfileSchema, sharedTaskSchema } from './socialRecords';
+import {
+  type Profile,
+  profileSchema,
+  publicProfileSchema,
+  sharedTaskSchema,
+} from './socialRecords';
 
 const queuedPlanSchema = v.object({
   /** Created once and reused for each retry, so that the server stores the plan once. */

@@ -8,7 +8,10 @@ import { useState } from 'react';
 interface SocialAction {
   isPending: boolean;
   /** Sends the request, reloads the overview, and shows a toast. Resolves to true on success. */
-  runAction(request: (api: AccountApi) => Promise<unknown>, successMessage: string): Promise<boolean>;
+  runAction(
+    request: (api: AccountApi) => Promise<unknown>,
+    successMessage: string,
+  ): Promise<boolean>;
 }
 
 export function useSocialAction(): SocialAction {

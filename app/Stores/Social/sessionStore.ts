@@ -85,7 +85,8 @@ export function createSessionStore(
     getApi,
     update,
     saveProfile: (profile) => update((account) => applyProfile(account, profile)),
-    setSharing: (isSharing) => update((account) => ({ ...account, queuedSharingChoice: isSharing })),
+    setSharing: (isSharing) =>
+      update((account) => ({ ...account, queuedSharingChoice: isSharing })),
     signIn: async (email, code) => {
       const { token, profile } = await getAvailableApi(services).verifySignInCode(email, code);
       await tokenStorage.save(token);

@@ -1,5 +1,5 @@
 import { leaderboardSchema, overviewSchema } from '@Domain/Social/socialRecords';
-import { getIsoWeekRange } from '@Domain/Time/period';
+import type { IsoDate } from '@Domain/Time/types';
 import type { Unsubscribe } from '@Services/unsubscribe';
 import type { ReadonlyStore } from '@Stores/Database/storeTypes';
 import type { StoreDependencies } from '@Stores/storeDependencies';
@@ -42,13 +42,13 @@ export interface SocialCacheStore extends ReadonlyStore<SocialCache> {
   observe(): Unsubscribe;
   /** Loads the profile and the overview. Never rejects: a failure is reported in `status`. */
   refresh(): Promise<void>;
-  refreshLeaderboard(groupId: string | null): Promise<void>;
+  refreshLeaderboard(weekStart: IsoDate, groupId: string | null): Promise<void>;
   invalidateLeaderboards(): void;
   clear(): void;
 }
 
 export function createSocialCacheStore(
-  { services, database, clock }: StoreDependencies,
+  { services, database }: StoreDependencies,
   session: SessionStore,
 ): SocialCacheStore {
   const { save, ...store } = database.openValue({
@@ -113,10 +113,9 @@ export function createSocialCacheStore(
     }
   }
 
-  async function refreshLeaderboard(groupId: string | null): Promise<void> {
+  async function refreshLeaderboard(weekStart: IsoDate, groupId: string | null): Promise<void> {
     const settleAsLatest = startRequest(groupId ?? 'partners');
-    const { startDate } = getIsoWeekRange(clock.getState().date);
-    const leaderboard = await session.getApi().getLeaderboard(startDate, groupId);
+    const leaderboard = await session.getApi().getLeaderboard(weekStart, groupId);
     if (settleAsLatest()) {
       const { overview, leaderboards } = store.getState();
       const fetchedAtMs = services.clock.getInstant().epochMs;

@@ -6,7 +6,11 @@ import {
   removeQueuedPlan,
   type WeeklyTotal,
 } from '@Domain/Social/account';
-import { isTotalUploaded, listRecentTotals, recordUploadedTotal } from '@Domain/Social/weeklyTotals';
+import {
+  isTotalUploaded,
+  listRecentTotals,
+  recordUploadedTotal,
+} from '@Domain/Social/weeklyTotals';
 import { ApiError, hasErrorCode, isPermanentError } from '@Services/Api/ApiError';
 import { describeApiError } from '@Services/Api/describeApiError';
 import type { AppStores } from '@Stores/createAppStores';
@@ -18,7 +22,8 @@ async function uploadSharingChoice({ socialSession }: AppStores, choice: boolean
   socialSession.update((account) => ({
     ...applyProfile(account, profile),
     // The user may have changed the choice again during the request.
-    queuedSharingChoice: account.queuedSharingChoice === choice ? null : account.queuedSharingChoice,
+    queuedSharingChoice:
+      account.queuedSharingChoice === choice ? null : account.queuedSharingChoice,
   }));
 }
 
