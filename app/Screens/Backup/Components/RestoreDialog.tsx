@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   table: { gap: SPACING.xs, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   label: { flex: 1 },
-  count: { width: 60 },
+  count: { width: 64 },
 });
