@@ -4,7 +4,16 @@ import { PERMISSION_KEYS } from '@Domain/Launcher/permission';
 import ts from 'typescript';
 
 import { deviceKotlinFiles, listQualifiedNames } from './kotlinSources';
-import { listCaptures, MODULE_DIRECTORY, readFiles, readText } from './projectFiles';
+import {
+  listCaptures,
+  MODULE_DIRECTORY,
+  PROJECT_DIRECTORY,
+  readFiles,
+  readText,
+} from './projectFiles';
+
+const EXPO_MODULE_CLASS_PATH =
+  'node_modules/expo-modules-core/android/src/main/java/expo/modules/kotlin/modules/Module.kt';
 
 // Captures `Async`, the function name and the lambda's parameters.
 const KOTLIN_FUNCTION_PATTERN =
@@ -84,6 +93,16 @@ test.each(kotlinModuleFiles)('$relativePath sends exactly the events that it dec
   const sentEvents = new Set(listCaptures(file.code, /\bsendEvent\("(\w+)"/g));
 
   expect([...sentEvents].sort()).toEqual(parseKotlinModule(file).events);
+});
+
+test.each(kotlinModuleFiles)("$relativePath hides no property of Expo's Module class", (file) => {
+  const baseClassText = readText(PROJECT_DIRECTORY, EXPO_MODULE_CLASS_PATH);
+  const inheritedNames = listCaptures(baseClassText, /^ {2}(?:override )?va[lr] (\w+)/gm);
+
+  const ownNames = listCaptures(file.code, /^ {4}(?:private )?va[lr] (\w+)/gm);
+
+  expect(inheritedNames).toContain('runtime');
+  expect(ownNames.filter((name) => inheritedNames.includes(name))).toEqual([]);
 });
 
 test('the widget view defines the widgetId prop', () => {
