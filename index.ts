@@ -1,6 +1,7 @@
 import { RecoveryApp } from '@Routes/RecoveryApp';
 import type { AppServices } from '@Services/AppServices';
 import { createDeviceServices } from '@Services/createDeviceServices';
+import { installCryptoPolyfill } from '@Services/Id/installCryptoPolyfill';
 import { createAppRuntime } from '@Subscribers/createAppRuntime';
 import { registerRootComponent } from 'expo';
 import { type ComponentType, createElement } from 'react';
@@ -22,4 +23,5 @@ function createRootComponent(services: AppServices): ComponentType {
   }
 }
 
+installCryptoPolyfill();
 registerRootComponent(createRootComponent(createDeviceServices()));
