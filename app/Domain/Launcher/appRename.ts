@@ -8,7 +8,7 @@ import {
   toAppReference,
 } from './appReference';
 
-export const MAX_CUSTOM_LABEL_LENGTH = 40;
+const MAX_CUSTOM_LABEL_LENGTH = 40;
 
 /** Accepts a name as typed. An empty result stands for the app's own label. */
 export const customLabelSchema = v.pipe(

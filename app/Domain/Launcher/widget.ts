@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const CLOCK_STYLES = ['analog', 'digital', 'words', 'dayProgress'] as const;
+const CLOCK_STYLES = ['analog', 'digital', 'words', 'dayProgress'] as const;
 export const MIN_WIDGET_HEIGHT_DP = 56;
 export const MAX_WIDGET_HEIGHT_DP = 560;
 export const MAX_NOTE_LENGTH = 10_000;
