@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { RootStack } from './RootStack';
 import type { RootNavigationRef } from './routeParams';
+import { UnreadableDataNotice } from './UnreadableDataNotice';
 import { useExternalNavigation } from './useExternalNavigation';
 
 // The native stack paints `background` on its container, which would cover the wallpaper on Home.
@@ -41,6 +42,7 @@ export function AppNavigation({
     >
       <OverlayHost>
         <RootStack />
+        <UnreadableDataNotice />
       </OverlayHost>
     </NavigationContainer>
   );

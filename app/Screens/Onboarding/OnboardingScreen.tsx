@@ -1,19 +1,53 @@
-import { Button } from '@Components/Button';
 import { Screen } from '@Components/Screen';
-import { TabHeader } from '@Components/TabHeader';
-import { useStores } from '@Contexts/RuntimeContext';
-import type { ReactElement } from 'react';
+import { DURATION_MS } from '@Constants/layout';
+import { useBackPress } from '@Hooks/useBackPress';
+import { usePermissionState } from '@Hooks/usePermissionState';
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { DistractionsStep } from './Components/DistractionsStep';
+import { HomeStep } from './Components/HomeStep';
+import { OnboardingFooter } from './Components/OnboardingFooter';
+import { OnboardingHeader } from './Components/OnboardingHeader';
+import { PermissionsStep } from './Components/PermissionsStep';
+import { PinsStep } from './Components/PinsStep';
+import { PurposeStep } from './Components/PurposeStep';
+import { type StepName, useOnboardingProgress } from './Hooks/useOnboardingProgress';
+
+const STEPS: Record<StepName, ComponentType> = {
+  purpose: PurposeStep,
+  home: HomeStep,
+  permissions: PermissionsStep,
+  pins: PinsStep,
+  distractions: DistractionsStep,
+};
 
 export function OnboardingScreen(): ReactElement {
-  const { onboarding } = useStores();
+  const navigation = useNavigation();
+  const { stepIndex, stepName, moveStep } = useOnboardingProgress();
+  const isHomeApp = usePermissionState('home') === 'granted';
+  const Step = STEPS[stepName];
+
+  useBackPress(() => {
+    if (!navigation.isFocused()) {
+      return false;
+    }
+    moveStep(-1);
+    // A home app has nothing beneath it, so Back must not finish the activity.
+    return stepIndex > 0 || isHomeApp;
+  });
 
   return (
-    <Screen header={<TabHeader title="Evenhour" />}>
-      <Button
-        label="Skip"
-        variant="text"
-        onPress={() => onboarding.save({ stepIndex: 0, isComplete: true })}
-      />
+    <Screen header={<OnboardingHeader />} footer={<OnboardingFooter />}>
+      <Animated.View key={stepName} entering={FadeIn.duration(DURATION_MS.long)} style={styles.fill}>
+        <Step />
+      </Animated.View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
