@@ -1,7 +1,8 @@
 import { addTasks } from './support/addTasks';
 import { expect, test } from './support/test';
 
-const getBlock = (page, weekday) => page.getByRole('button', { name: weekday }).getByText('Standup');
+const getBlock = (page, weekday) =>
+  page.getByRole('button', { name: weekday }).getByText('Standup');
 
 test.beforeEach(async ({ phone }) => {
   await phone.open({ route: ['Plan'] });

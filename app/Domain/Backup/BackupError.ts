@@ -2,7 +2,7 @@ export type BackupFailure =
   | { type: 'tooLarge' }
   | { type: 'empty' }
   /** The file has the backup marker, but it is not complete JSON or its header is invalid. */
-  | { type: 'truncated' }
+  | { type: 'malformed' }
   | { type: 'foreign' }
   | { type: 'newerVersion' }
   | { type: 'invalidRecord'; storageKey: string };

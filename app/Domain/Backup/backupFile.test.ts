@@ -29,20 +29,20 @@ describe('parseBackupFile', () => {
     ['JSON null', 'null', 'foreign'],
     ['the JSON of another app', '{"format":"other","formatVersion":9}', 'foreign'],
     ['a newer header', '{"format":"evenhour-backup","formatVersion":2}', 'newerVersion'],
-    ['format version 0', buildBackupText({ formatVersion: 0 }), 'truncated'],
-    ['a file without records', buildBackupText({ records: undefined }), 'truncated'],
-    ['an array of records', buildBackupText({ records: [] }), 'truncated'],
+    ['format version 0', buildBackupText({ formatVersion: 0 }), 'malformed'],
+    ['a file without records', buildBackupText({ records: undefined }), 'malformed'],
+    ['an array of records', buildBackupText({ records: [] }), 'malformed'],
   ])('refuses %s', (_, text, type) => {
     expect(() => parseBackupFile(text, 1)).toThrow(new BackupError({ type }));
   });
 
-  it('reports a cut anywhere after the marker as truncated', () => {
+  it('reports a cut anywhere after the marker as malformed', () => {
     const lengths = fc.integer({ min: TEXT.indexOf(','), max: TEXT.lastIndexOf('}') });
 
     fc.assert(
       fc.property(lengths, (length) => {
         expect(() => parseBackupFile(TEXT.slice(0, length), 1)).toThrow(
-          new BackupError({ type: 'truncated' }),
+          new BackupError({ type: 'malformed' }),
         );
       }),
     );

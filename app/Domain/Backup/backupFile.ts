@@ -39,7 +39,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new BackupError({ type: text.includes(`"${FORMAT_MARKER}"`) ? 'truncated' : 'foreign' });
+    throw new BackupError({ type: text.includes(`"${FORMAT_MARKER}"`) ? 'malformed' : 'foreign' });
   }
 }
 
@@ -60,7 +60,7 @@ export function parseBackupFile(text: string, supportedVersion: number): BackupF
   }
   const result = v.safeParse(backupFileSchema, json);
   if (!result.success) {
-    throw new BackupError({ type: 'truncated' });
+    throw new BackupError({ type: 'malformed' });
   }
   return result.output;
 }

@@ -11,7 +11,7 @@ export function describeReadError(error: unknown): string {
       return `This file is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`;
     case 'empty':
       return 'This file is empty. Copy or download the backup again.';
-    case 'truncated':
+    case 'malformed':
       return 'This backup is incomplete or damaged. Copy or download it again.';
     case 'foreign':
       return 'This file isn’t an Evenhour backup. Look for a name that starts with “evenhour-backup”.';

@@ -61,7 +61,12 @@ export function PlannedTimeCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   label: { flexShrink: 1 },
   bar: { flexDirection: 'row', gap: 3 },
   segment: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADIUS.full },
