@@ -40,6 +40,14 @@ export function BlockOverlay({ device, screen }: BlockOverlayProps): ReactElemen
           </div>
         )}
       </div>
+      {screen.target.type === 'shortForm' && (
+        <button
+          className="large block-return"
+          onClick={() => device.foreground.openApp(screen.app)}
+        >
+          Back to {screen.app.label}
+        </button>
+      )}
       <button className="primary large" onClick={() => device.foreground.pressHome()}>
         Go home
       </button>

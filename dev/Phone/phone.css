@@ -201,6 +201,10 @@ body > div[style*='safe-area-inset'] {
     display: none;
   }
 }
+.block-overlay .block-return {
+  margin-bottom: 12px;
+  background: var(--surface);
+}
 .block-next-task {
   display: flex;
   align-items: center;
