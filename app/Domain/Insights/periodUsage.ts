@@ -13,8 +13,8 @@ import {
 } from './usageDay';
 
 export interface UsageReader {
-  /** Returns null for a date without data. */
-  readDay(date: IsoDate): UsageDay | null;
+  /** Returns one item, or none for a date without data. */
+  readDays(date: IsoDate): readonly UsageDay[];
   readDistractions(date: IsoDate): readonly Distraction[];
 }
 
@@ -51,7 +51,7 @@ export function summarizePeriod(
 ): PeriodUsage | null {
   const days = listDates(range).map((date) => ({
     date,
-    usage: date > today ? null : reader.readDay(date),
+    usage: date > today ? null : (reader.readDays(date)[0] ?? null),
   }));
   const recordedDays = days.flatMap(({ date, usage }) =>
     usage === null ? [] : [{ ...usage, date, distractions: reader.readDistractions(date) }],

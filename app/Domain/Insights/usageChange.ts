@@ -22,15 +22,15 @@ function getElapsedFraction(date: IsoDate, hour: number, now: LocalTime): number
  * data, so a part of a period is never compared with a whole one.
  */
 export function getChangePercent(
-  readDay: UsageReader['readDay'],
+  readDays: UsageReader['readDays'],
   range: DateRange,
   previousRange: DateRange,
   now: LocalTime,
 ): number | null {
   const hours = listDates(range).flatMap((date, dayIndex) => {
     const previousDate = addDays(previousRange.startDate, dayIndex);
-    const previousDay = previousDate > previousRange.endDate ? null : readDay(previousDate);
-    return (readDay(date)?.hourlyMs ?? []).flatMap((currentMs, hour) => {
+    const previousDay = previousDate > previousRange.endDate ? null : readDays(previousDate)[0];
+    return (readDays(date)[0]?.hourlyMs ?? []).flatMap((currentMs, hour) => {
       const fraction = getElapsedFraction(date, hour, now);
       const previousMs = previousDay?.hourlyMs[hour] ?? null;
       return currentMs === null || fraction === 0 ? [] : [{ currentMs, previousMs, fraction }];
