@@ -26,7 +26,7 @@ export function renderScreen(Screen: ComponentType) {
   return renderShell({ route: ['About'] }, { About: Screen });
 }
 
-export function pressByRole(role: string, name: string): Promise<void> {
+export function pressByRole(role: string, name: string | RegExp): Promise<void> {
   return runAndSettle(() => {
     // The handler's promise is not awaited: it stays pending while a dialog is open.
     fireEvent.press(screen.getByRole(role, { name }));

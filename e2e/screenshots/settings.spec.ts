@@ -48,8 +48,10 @@ captureScene('permissions-consent', { route: ['Permissions'], permissions: 'none
   page.getByRole('button', { name: 'Allow App detection' }).click(),
 );
 
-captureScene('permissions-restricted', { route: ['Permissions'], permissions: 'none' }, ({ page }) =>
-  page.getByRole('button', { name: 'Is Android’s switch greyed out?' }).click(),
+captureScene(
+  'permissions-restricted',
+  { route: ['Permissions'], permissions: 'none' },
+  ({ page }) => page.getByRole('button', { name: 'Is Android’s switch greyed out?' }).click(),
 );
 
 captureScene('settings', { route: ['Settings'] });

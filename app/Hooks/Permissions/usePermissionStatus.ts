@@ -1,5 +1,7 @@
+import { useStores } from '@Contexts/RuntimeContext';
 import type { PermissionKey, PermissionState } from '@Domain/Launcher/permission';
 import { usePermissionState } from '@Hooks/usePermissionState';
+import { useStore } from 'zustand';
 
 type PermissionStatus = PermissionState | 'notRequested';
 
@@ -13,5 +15,7 @@ export const STATUS_LABELS: Record<PermissionStatus, string> = {
 /** Returns the state to display, which for the microphone is `notRequested` until its first use. */
 export function usePermissionStatus(key: PermissionKey): PermissionStatus {
   const state = usePermissionState(key) ?? 'missing';
-  return key === 'microphone' && state === 'missing' ? 'notRequested' : state;
+  const hasRequestedMicrophone = useStore(useStores().permissions.hasRequestedMicrophone);
+  const isUnusedMicrophone = key === 'microphone' && !hasRequestedMicrophone;
+  return isUnusedMicrophone && state === 'missing' ? 'notRequested' : state;
 }

@@ -1,4 +1,5 @@
 import { Screen } from '@Components/Screen';
+import { SwipeArea } from '@Components/SwipeArea';
 import { DURATION_MS } from '@Constants/layout';
 import { useBackPress } from '@Hooks/useBackPress';
 import { usePermissionState } from '@Hooks/usePermissionState';
@@ -41,9 +42,15 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen header={<OnboardingHeader />} footer={<OnboardingFooter />}>
-      <Animated.View key={stepName} entering={FadeIn.duration(DURATION_MS.long)} style={styles.fill}>
-        <Step />
-      </Animated.View>
+      <SwipeArea testID="onboardingSwipe" onSwipe={moveStep} style={styles.fill}>
+        <Animated.View
+          key={stepName}
+          entering={FadeIn.duration(DURATION_MS.long)}
+          style={styles.fill}
+        >
+          <Step />
+        </Animated.View>
+      </SwipeArea>
     </Screen>
   );
 }

@@ -29,10 +29,13 @@ const THEME_OPTIONS = [
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { theme, permissions, launcherPrefs } = useStores();
+  const { theme, permissions, installedApps } = useStores();
   const themePreference = useStore(theme);
   const states = useStore(permissions, (state) => state.states);
-  const hiddenCount = useStore(launcherPrefs.hiddenApps, (apps) => apps.length);
+  const hiddenCount = useStore(
+    installedApps,
+    ({ apps }) => apps.filter((app) => app.isHidden).length,
+  );
   const lastBackupText = useLastBackupText();
   const grantedText = states
     ? `${countGrantedPermissions(states, PERMISSION_KEYS)} of ${PERMISSION_KEYS.length} granted`
@@ -88,7 +91,11 @@ export function SettingsScreen(): ReactElement {
 
       <SectionHeader title="Evenhour" />
       <ListGroup>
-        <ListRow icon={LockKeyhole} title="Privacy" onPress={() => navigation.navigate('Privacy')} />
+        <ListRow
+          icon={LockKeyhole}
+          title="Privacy"
+          onPress={() => navigation.navigate('Privacy')}
+        />
         <ListRow icon={Info} title="About" onPress={() => navigation.navigate('About')} />
       </ListGroup>
     </ScrollScreen>

@@ -1,3 +1,4 @@
+import { CategoryDot } from '@Components/CategoryDot';
 import { Icon } from '@Components/Icon';
 import { Text } from '@Components/Text';
 import { RADIUS, SPACING } from '@Constants/layout';
@@ -31,9 +32,15 @@ function HomePicture({ isHomeApp }: { isHomeApp: boolean }): ReactElement {
         <Text allowFontScaling={false} variant="timer" style={styles.clock}>
           {formatTimeParts(minute).digits}
         </Text>
-        <Text allowFontScaling={false} variant="detail" tone="secondary" style={styles.date}>
+        <Text allowFontScaling={false} variant="detail" tone="secondary">
           {formatDate(today, 'long')}
         </Text>
+        <View style={styles.nextTask}>
+          <CategoryDot category="WORK" />
+          <Text allowFontScaling={false} variant="detail">
+            Next: Design review
+          </Text>
+        </View>
         {PICTURED_APP_LABELS.map((label) => (
           <Text key={label} allowFontScaling={false} variant="appRow" style={styles.app}>
             {label}
@@ -58,7 +65,7 @@ export function HomeStep(): ReactElement {
 
   return (
     <PictureStep
-      title={isHomeApp ? 'Evenhour is your home screen.' : 'Come home to something quiet.'}
+      title={isHomeApp ? 'This is your new home screen.' : 'Come home to something quiet.'}
       message={
         isHomeApp
           ? 'The Home button now brings you here. Swipe up for all your apps, or right for widgets.'
@@ -83,7 +90,13 @@ const styles = StyleSheet.create({
   },
   notch: { alignItems: 'center', paddingVertical: SPACING.md },
   clock: { fontSize: 56, lineHeight: 62 },
-  date: { marginBottom: SPACING.xxl },
+  nextTask: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+    marginBottom: SPACING.xxl,
+  },
   app: { marginBottom: SPACING.md },
   fade: { position: 'absolute', bottom: -1 },
 });

@@ -45,7 +45,12 @@ export function OnboardingFooter(): ReactElement {
     if (stepName === 'home' && !isHomeApp) {
       return (
         <>
-          <Button variant="secondary" label="Not now" onPress={showNextStep} style={styles.button} />
+          <Button
+            variant="secondary"
+            label="Not now"
+            onPress={showNextStep}
+            style={styles.button}
+          />
           <Button
             label="Set as home app"
             onPress={() => requestPermission('home')}

@@ -25,7 +25,12 @@ export function OnboardingHeader(): ReactElement {
         </View>
       ) : (
         <View style={styles.back}>
-          <IconButton variant="plain" icon={ChevronLeft} label="Back" onPress={() => moveStep(-1)} />
+          <IconButton
+            variant="plain"
+            icon={ChevronLeft}
+            label="Back"
+            onPress={() => moveStep(-1)}
+          />
         </View>
       )}
       <Button variant="text" color={colors.textSecondary} label="Skip" onPress={complete} />

@@ -70,7 +70,7 @@ export function PickerStep({ title, message, children }: StepProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.sm },
+  heading: { gap: SPACING.sm, marginBottom: SPACING.sm },
   pictureStep: {
     flexGrow: 1,
     justifyContent: 'flex-end',
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   picture: { flex: 1, minHeight: 160, justifyContent: 'center' },
   pictureTitle: { marginBottom: SPACING.md },
   pictureMessage: { lineHeight: 24 },
-  pickerStep: { flex: 1, gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN },
+  pickerStep: { flex: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   columns: { flexDirection: 'row', gap: SPACING.xxl },
   column: { flex: 1, justifyContent: 'center' },
 });
