@@ -18,15 +18,21 @@ _CREATION_VERB = r"(?:add|create|make|set(?: up| me)?|schedule|put(?: in)?|give 
 _INTERJECTION = join_word_list(
     """hey, hi, hello, ok, okay, alright, all right, so, well, oh, yes, yeah, yep, sure, actually,
     please, kindly, probably, maybe, really, just, also, and, then, evenhour, good morning,
+    go ahead(?: and)?, i (?:think|guess|suppose)(?: that)?, let(?: me|'s) (?:think|see)(?=,|$),
+    (?:that's|that is|that sounds|sounds) (?:great|good|fine|perfect)(?=,|$| and),
     (?:great|cool|perfect|awesome|no|now|right)(?=,|$),
     (?:thanks|thank you)(?: a lot| so much| very much)?(?=,|$| please)"""
 )
 _REQUEST = join_word_list(
-    r"""(?:can|could|would|will) (?:you|i|we), (?:i|we)(?:'d| would) like(?: you)?(?: to)?,
-    (?:i|we) (?:want|need)(?: you)?(?: to)?, (?:i|we)(?:'ve)? (?:have |got |have got )to,
+    r"""(?:can|could|would|will) (?:you|i|we),
+    (?:i|we)(?:'d| would)(?: also)? like(?: you)?(?: to)?,
+    (?:i|we)(?: also| just| really)? (?:want|need|wish)(?: you)?(?: to)?,
+    (?:i|we)(?:'ve)? (?:have |got |have got )to,
     (?:i|we)(?: have got| have|'ve got| got), i(?:'ve)? gotta, i wanna,
     (?:i|we) (?:should|must|will), (?:i|we)'ll, (?:i'm|i am|we're|we are) (?:going to|gonna),
-    (?:need|have|got|want) to, gotta, let's, let me(?: know)?(?: about)?,
+    (?:need|have|got|want) to, gotta, let's(?: say| (?:do|have)(?= an? | some ))?,
+    let me(?: know)?(?: about)?, (?:how|what) about, make a note(?: to| of| that)?,
+    the (?:event|task|activity)(?: is| will be| should be|$),
     (?:i'm|i am|we're|we are)(?= \w{2,20}ing\b), there(?:'s| is),
     it(?:'s| is| will be),
     (?:remind|notify|alert|tell) me(?: (?:to|about|of|that|for))?, remember(?: to| that)?,
@@ -39,8 +45,8 @@ _ENTRY_COMMAND = (
     r"|(?:block|set aside|reserve|schedule|make|find|add)(?: out| off| me)?(?: some| a)? time"
 )
 _SCHEDULING_VERB = (
-    r"(?:schedule|add|pencil(?: me)? in|put in(?= an? )|(?:put|note|mark)(?: me)? down"
-    r"|slot in|set aside"
+    r"(?:schedule|add|(?:pencil|book|slot)(?: me)? in|put in(?= an? )"
+    r"|(?:put|note|mark)(?: me)? down|set aside"
     r"|block(?: out| off|(?! party))|mark my calendar|(?:set(?: up)?|book|put(?: in)?)(?=$)"
     # These verbs are commands only before a calendar entry: "book a table" is a task.
     r"|(?:set(?: up)?|book|create|plan|arrange|organi[sz]e|make|put(?: in)?)"
@@ -63,7 +69,9 @@ _LEADING_PLACEMENT_VERB = compile_pattern(
 )
 _TRAILING_COMMAND = compile_pattern(
     rf"(?:(?:^|,? ){_POLITE_PREFIX}(?:please|thanks|(?<=, )thank you|(?<=, )ok(?:ay)?"
-    r"|(?:don't forget to )?(?:remind|notify) me|set (?:a )?reminder)){1,3}$"
+    r"|(?:don't forget to )?(?:remind|notify) me|set (?:a )?reminder|add (?:it|this|that)"
+    r"|that(?:'s| is|'ll be) (?:all|it)|i (?:think|guess|suppose)|if (?:possible|you can)"
+    r"|maybe|perhaps|probably|(?:let's|(?<=, )|^) ?say|cheers|or (?:so|something))){1,3}$"
 )
 _FILLER_WORD = compile_pattern(
     join_word_list(

@@ -1,8 +1,8 @@
 """Self-corrections, such as "at 3, no wait, make it 4" and "on Monday, sorry, Tuesday"."""
 
 from evenhour.voice.parser.clock_times import CLOCK_TIME
-from evenhour.voice.parser.dates import WEEKDAY_NAME
 from evenhour.voice.parser.patterns import compile_phrase, join_word_list
+from evenhour.voice.parser.weekdays import WEEKDAY_NAME
 
 _CORRECTION_WORD = join_word_list("no, wait, sorry, actually, i mean, or rather, make (?:it|that)")
 _CORRECTION = rf"(?:[,.]? {_CORRECTION_WORD}){{1,4}}[,.]? (?:at |on )?"

@@ -12,17 +12,16 @@ from evenhour.voice.parser.patterns import (
     PLACEHOLDER,
     Extraction,
     compile_phrase,
-    join_alternatives,
     join_word_list,
     replace_match,
 )
+from evenhour.voice.parser.weekdays import WEEKDAY_NAME, WEEKDAY_NAMES
 
 _DateResolver = Callable[[re.Match[str], date], date]
 
 _DAYS_PER_WEEK = 7
 _MONTHS_PER_YEAR = 12
 _CENTURY_START_YEAR = 2000
-_WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
 _MONTH_PREFIXES = "jan feb mar apr may jun jul aug sep oct nov dec"
 _MONTH_NUMBERS = {prefix: index + 1 for index, prefix in enumerate(_MONTH_PREFIXES.split())}
 _MONTH_NAME = join_word_list(
@@ -30,7 +29,6 @@ _MONTH_NAME = join_word_list(
     december, (?:jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\.?"""
 )
 
-WEEKDAY_NAME = join_alternatives(_WEEKDAY_NAMES)
 _WEEKDAY = rf"(?P<weekday>{WEEKDAY_NAME})"
 _WEEKDAY_PREFIX = rf"(?:(?:this |next )?{WEEKDAY_NAME},? )?"
 _MONTH = rf"(?P<month>{_MONTH_NAME})"
@@ -53,7 +51,7 @@ def _find_weekday_from(start_date: date, weekday: int) -> date:
 
 
 def _parse_weekday(match: re.Match[str]) -> int:
-    return _WEEKDAY_NAMES.index(match["weekday"].lower())
+    return WEEKDAY_NAMES.index(match["weekday"].lower())
 
 
 def _resolve_iso_date(match: re.Match[str], _today: date) -> date:

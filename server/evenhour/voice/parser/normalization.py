@@ -3,6 +3,7 @@
 import unicodedata
 
 from evenhour.voice.parser.patterns import compile_pattern
+from evenhour.voice.parser.weekdays import expand_weekday_abbreviations
 
 # 30 seconds of fast speech is about 700 characters. A longer transcript comes from a
 # transcription model that repeats itself, so the excess carries no information.
@@ -18,7 +19,8 @@ _SUBSTITUTIONS = tuple(
         ("\u2014|\u2026|\\.{3}", ", "),
         # Non-speech annotations, such as "[BLANK_AUDIO]" and "(silence)".
         (r"\[[^\[\]]{0,40}\]|\((?:silence|music|noise|inaudible|\w{1,20}(?:ing|s))\)|♪", " "),
-        (r"(?:, )?\b(?:u+m+|u+h+|erm|hm+)\b(?!-),?", " "),
+        # The comma after "right" or "now" stays, because it marks the word as an interjection.
+        (r"(?:(?<!\bright)(?<!\bnow), )?\b(?:u+m+|u+h+|erm|hm+)\b(?!-),?", " "),
         (r"(?u:\s)+", " "),
         # The final period of "p.m." also ends the sentence when a capitalized word follows.
         (r"(?<![a-z])([ap])\. ?m\.(?= (?-i:[A-Z]))(?! \w{3,6}day)", r"\1m."),
@@ -38,4 +40,4 @@ def normalize_transcript(transcript: str) -> str:
     )
     for pattern, replacement in _SUBSTITUTIONS:
         text = pattern.sub(replacement, text)
-    return text.strip()
+    return expand_weekday_abbreviations(text.strip())

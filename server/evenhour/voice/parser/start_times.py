@@ -39,6 +39,10 @@ _TEMPORAL_PREFIX = compile_pattern(rf"(?:^|(?:{PLACEHOLDER}|\b{DAY_PERIOD}),? )$
 _CLAUSE_END = compile_pattern(
     rf"$|[.,!?]| (?:{PLACEHOLDER}|(?:please|with|to|and|for|until|till?|in the)\b)"
 )
+# "Tomorrow 9 dentist", but not the quantities in "tomorrow 10 lunges" and "tomorrow one load".
+_HOUR_BEFORE_TITLE = compile_pattern(
+    rf"(?:(?<={PLACEHOLDER} )|(?<={PLACEHOLDER}, ))(?!one )\w+ (?![\w-]*[^\Wisu]s\b)[a-z]"
+)
 _PLACEHOLDER_AND_PERIOD = compile_pattern(rf" {PLACEHOLDER} {DAY_PERIOD}\b")
 
 
@@ -91,7 +95,7 @@ def _is_bare_number_an_hour(match: re.Match[str]) -> bool:
         is_name = starts_with_proper_name(match.string[match.start("time") :])
         return not is_name and not _PREPOSITIONAL_VERB_PREFIX.search(preceding_text)
     if not _CLAUSE_END.match(following_text):
-        return False
+        return _HOUR_BEFORE_TITLE.match(match.string, match.start("time")) is not None
     if (match["preposition"] or "").lower() == "for":
         return not _PARTY_SIZE_PREFIX.search(preceding_text)
     return bool(match["preposition"] or _TEMPORAL_PREFIX.search(preceding_text))

@@ -1,6 +1,7 @@
 """Construction of the title from the text that the extractors leave."""
 
 import re
+from itertools import product
 
 from evenhour.voice.parser.command_phrases import (
     is_filler,
@@ -15,14 +16,25 @@ _PUNCTUATION = " ,.;:!?-"
 _SENTENCE_END = compile_pattern(
     r"(?<!\bdr)(?<!\bmr)(?<!\bms)(?<!\bmrs)(?<!\bst)(?<!\bprof)(?<!\bvs)(?<!\b[a-z])\. |[!?;] "
 )
-_EXPLICIT_TITLE = compile_pattern(
-    rf"(?:(?:\b(?:task|event|reminder|entry|it|it's|be)|{PLACEHOLDER}),? (?:called|named|labell?ed)"
-    r"|\b(?:call|name|title|label) (?:it|this(?: event| task)?|the (?:event|task))(?! off\b)"
-    r"|\b(?:en)?titled|\b(?:title|the name)(?: is| (?:will|would|should|can) be|:)"
-    r"|\b(?:with|under) the (?:title|name))"
-    rf"(?: as)?,? (?P<title>[^{PLACEHOLDER}]+)"
+_TITLE_NOUN = r"(?:(?:event|task) )?(?:title|name|label)"
+_TITLE_INTRODUCTION = (
+    rf"(?:\b(?:task|event|reminder|entry|it|it's|be)|{PLACEHOLDER}(?: and)?),? "
+    r"(?:called|named|labell?ed)"
+    r"|\b(?:call|calling|name|title|label) (?:it|this(?: event| task)?|the (?:event|task))"
+    r"(?! off\b)"
+    rf"|\b(?:en)?titled|(?:\b(?:the|and) {_TITLE_NOUN}|\btitle)(?: of the (?:event|task))?"
+    r"(?: is| (?:will|would|should|can) be|:)"
+    rf"|\b(?:with|under|give it|put|set|make) the {_TITLE_NOUN}(?! (?:on|of|tags?|page|slide)\b)"
 )
-_TITLE_CLAUSE_END = compile_pattern(r",? and (?:it|it's|the time|is|(?:put|set|make|start) it)\b")
+_TITLE_LABEL = rf" (?:as|for) (?:the|a|its) {_TITLE_NOUN}\b"
+_EXPLICIT_TITLES = (
+    compile_pattern(rf"(?:{_TITLE_INTRODUCTION})(?: as)?,? (?P<title>[^{PLACEHOLDER}]+)"),
+    compile_pattern(rf"\b(?:use|put) (?P<title>[^{PLACEHOLDER}]{{1,100}}?){_TITLE_LABEL}"),
+)
+_TITLE_CLAUSE_END = compile_pattern(
+    r",? and (?:it|it's|is|the time|the$|(?:put|set|make|start|schedule) (?:it|the))\b"
+    rf"|{_TITLE_LABEL}"
+)
 # Words that only connect a segment to the extracted phrase after it: "the exam [is] on Friday".
 _DANGLING_SUFFIX = compile_pattern(
     r"(?:,? (?:and|but|that|which))?"
@@ -49,9 +61,9 @@ def _join_articles(text: str) -> str:
 
 
 def _find_explicit_title(sentences: list[str]) -> str:
-    for sentence in sentences:
-        if match := _EXPLICIT_TITLE.search(sentence):
-            title = _TITLE_CLAUSE_END.split(match["title"])[0]
+    for sentence, pattern in product(sentences, _EXPLICIT_TITLES):
+        if match := pattern.search(sentence):
+            title = _TITLE_CLAUSE_END.split(match["title"].rstrip())[0]
             return _trim_segment(_strip_dangling_suffix(title))
     return ""
 

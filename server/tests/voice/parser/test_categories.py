@@ -10,6 +10,9 @@ from tests.voice.parser.factories import create_draft
         ("Client meetings", "WORK"),
         ("Watch a movie", "NON_FOCUS"),
         ("Water the plants", "GENERAL"),
+        ("Submit expenses", "WORK"),
+        ("Karaoke with Jo", "NON_FOCUS"),
+        ("Soccer practice", "GENERAL"),
     ],
 )
 def test_infers_the_category_from_keywords(transcript, expected_category):
@@ -25,6 +28,19 @@ def test_infers_the_category_from_keywords(transcript, expected_category):
     ],
 )
 def test_prefers_the_earliest_keyword(transcript, expected_category):
+    assert create_draft(transcript).category == expected_category
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected_category"),
+    [
+        ("Read emails", "WORK"),
+        ("Write a shopping list", "GENERAL"),
+        ("Work on my thesis", "FOCUS"),
+        ("Work on the logo", "WORK"),
+    ],
+)
+def test_prefers_the_object_to_a_generic_verb(transcript, expected_category):
     assert create_draft(transcript).category == expected_category
 
 

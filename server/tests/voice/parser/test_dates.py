@@ -44,6 +44,31 @@ def test_resolves_a_weekday(transcript, expected_date):
 @pytest.mark.parametrize(
     ("transcript", "expected_date"),
     [
+        ("Swim Fri. 3 p.m.", date(2027, 1, 15)),
+        ("Swim at 7:30 on sat.", date(2027, 1, 16)),
+        ("Swim next Thurs", date(2027, 1, 21)),
+        ("Tues 8am swim", date(2027, 1, 19)),
+        ("Swim Sun morning", date(2027, 1, 17)),
+        ("Swim Mon, Feb 1", date(2027, 2, 1)),
+    ],
+)
+def test_resolves_an_abbreviated_weekday(transcript, expected_date):
+    draft = create_draft(transcript)
+
+    assert (draft.title, draft.date) == ("Swim", expected_date)
+
+
+@pytest.mark.parametrize(
+    "transcript",
+    ["Work on SAT at 9", "Get some sun at 3", "Put on sun cream", "Lunch with Thu at 1"],
+)
+def test_ignores_a_word_that_resembles_an_abbreviated_weekday(transcript):
+    assert create_draft(transcript).date is None
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected_date"),
+    [
         ("Swim on March 3rd", date(2027, 3, 3)),
         ("Swim on the twenty-first of May", date(2027, 5, 21)),
         ("Swim on 4 February at 3", date(2027, 2, 4)),

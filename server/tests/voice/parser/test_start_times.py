@@ -12,6 +12,8 @@ from tests.voice.parser.factories import create_draft, format_start_time
         ("Dentist 18:00", "18:00"),
         ("Dentist at 06:40", "06:40"),
         ("7.30 dentist", "07:30"),
+        ("Tomorrow 9 dentist", "09:00"),
+        ("Friday, 4, tennis", "16:00"),
         ("Dentist at 630 am", "06:30"),
         ("Dentist at 0930", "09:30"),
         ("Dentist at 9 15", "09:15"),
@@ -155,6 +157,8 @@ def test_adds_a_relative_start_to_the_reference_time(transcript, expected_time):
         "Work until 5",
         "Pack two hours before the flight",
         "Run at 25:00",
+        "Tomorrow 10 push-ups",
+        "Tomorrow one load of laundry",
     ],
 )
 def test_returns_no_start_when_none_is_spoken(transcript):

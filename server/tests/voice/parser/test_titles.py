@@ -15,11 +15,47 @@ from tests.voice.parser.factories import create_draft
         ("Clean the kitchen at, um, 5", "Clean the kitchen"),
         ("Block two hours for writing", "Writing"),
         ("From 2 to 4 I'm working on the budget", "Working on the budget"),
-        ("Create a task called Tax Return for Sunday", "Tax Return"),
+        ("Let's do a code review at 3", "Code review"),
+        ("Could you book me in for a swim at 8?", "Swim"),
+        ("Go ahead and add a haircut at 4", "Haircut"),
+        ("I'd also like to make a note to pay the gas bill", "Pay the gas bill"),
+        ("The event is choir rehearsal at 6", "Choir rehearsal"),
+        ("Yoga at 7, can you add that?", "Yoga"),
     ],
 )
 def test_strips_command_phrases(transcript, expected_title):
     assert create_draft(transcript).title == expected_title
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected_title"),
+    [
+        ("Right, um, breakfast with Dad at 9", "Breakfast with Dad"),
+        ("I need to call the bank. Let's say 2 p.m.", "Call the bank"),
+        ("Journaling at 9 p.m. That's all.", "Journaling"),
+        ("That's great, can you add a run at 6?", "Run"),
+        ("Let me think. Groceries at 5, I guess.", "Groceries"),
+        ("I think I'll iron my shirts, maybe at 5, if possible.", "Iron my shirts"),
+        ("Haircut. Make the time 3:30.", "Haircut"),
+    ],
+)
+def test_strips_conversational_remarks(transcript, expected_title):
+    assert create_draft(transcript).title == expected_title
+
+
+@pytest.mark.parametrize(
+    "transcript",
+    [
+        "Create a task called Tax Return for Sunday",
+        "It's at 5. Use Tax Return as the title.",
+        "The name of the task is Tax Return and the time is 5.",
+        "Give it the title Tax Return and schedule it for 5.",
+        "Add a task at 5 and name is Tax Return",
+        "Call it Tax Return for the title, at 5.",
+    ],
+)
+def test_prefers_a_stated_title(transcript):
+    assert create_draft(transcript).title == "Tax Return"
 
 
 @pytest.mark.parametrize(
@@ -62,6 +98,9 @@ def test_retains_numbers_of_the_title(transcript, expected_title):
         ("Thank you notes at 4", "Thank you notes"),
         ("Movie night Saturday at 8", "Movie night"),
         ("Fix it at 5", "Fix it"),
+        ("Let's do the dishes at 5", "Do the dishes"),
+        ("Say goodbye to Ana at 5", "Say goodbye to Ana"),
+        ("Design the title page at 5", "Design the title page"),
         ("See Dr. Shah at 9", "See Dr. Shah"),
     ],
 )
