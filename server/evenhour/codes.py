@@ -1,6 +1,7 @@
 """Codes that people read aloud and type: join codes, partner codes and sign-in codes."""
 
 import secrets
+import unicodedata
 from typing import Annotated
 
 from pydantic import AfterValidator, Field
@@ -14,7 +15,9 @@ CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 
 
 def normalize_code(code: str) -> str:
-    return "".join(character for character in code if character.isalnum()).upper()
+    """NFKC converts the full-width characters of East Asian keyboards."""
+    characters = unicodedata.normalize("NFKC", code)
+    return "".join(character for character in characters if character.isalnum()).upper()
 
 
 TypedCode = Annotated[

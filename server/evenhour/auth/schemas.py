@@ -5,11 +5,12 @@ from pydantic import AfterValidator, Field
 
 from evenhour.codes import TypedCode
 from evenhour.profiles.schemas import Profile
-from evenhour.schemas import Schema
+from evenhour.schemas import Schema, remove_format_characters
 
 
 def normalize_email(email: str) -> str:
-    address = validate_email(email.strip(), check_deliverability=False, allow_smtputf8=False)
+    trimmed_email = remove_format_characters(email).strip()
+    address = validate_email(trimmed_email, check_deliverability=False, allow_smtputf8=False)
     # Some mail software decodes RFC 2047 encoded words, which would change the recipient.
     if "=?" in address.local_part:
         raise ValueError("must not contain an encoded word")

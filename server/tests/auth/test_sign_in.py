@@ -45,8 +45,9 @@ def test_later_sign_in_returns_the_existing_account(client, factory, user):
     assert response.json()["profile"]["userId"] == str(user.id)
 
 
-def test_accepts_an_address_in_any_case_with_surrounding_spaces(client, code):
-    response = verify_code(client, code, "  Ada@EXAMPLE.com ")
+@pytest.mark.parametrize("email", ["  Ada@EXAMPLE.com ", "\u202aada@example.com\u202c\u200b"])
+def test_accepts_an_address_in_any_case_with_surrounding_blanks(client, code, email):
+    response = verify_code(client, code, email)
 
     assert response.json()["profile"]["email"] == EMAIL
 
@@ -54,6 +55,12 @@ def test_accepts_an_address_in_any_case_with_surrounding_spaces(client, code):
 @pytest.mark.parametrize("template", [" {}{} ", "{} {}", "{}-{}", "{}\u00a0{}\n"])
 def test_accepts_a_code_with_spaces_or_a_hyphen(client, code, template):
     assert verify_code(client, template.format(code[:3], code[3:])).status_code == 200
+
+
+def test_accepts_a_code_in_full_width_digits(client, code):
+    full_width_code = "".join(chr(0xFF10 + int(digit)) for digit in code)
+
+    assert verify_code(client, full_width_code).status_code == 200
 
 
 @pytest.mark.parametrize("incorrect_code", ["", "12345", "abcdef", "1234567", "\0"])

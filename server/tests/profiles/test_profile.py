@@ -30,7 +30,7 @@ def test_stores_a_display_name_as_one_trimmed_line(user, name, expected_name):
     assert user.get("/profile").json()["displayName"] == expected_name
 
 
-@pytest.mark.parametrize("name", ["", "   ", "a" * 41, "Ada\0", 7])
+@pytest.mark.parametrize("name", ["", "   ", "\u200b \u200e", "a" * 41, "Ada\0", 7])
 def test_rejects_an_invalid_display_name(user, name):
     assert get_error(user.put("/profile", json={"displayName": name})) == (422, "validation_failed")
 
