@@ -11,6 +11,8 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from dev.environment import LOOPBACK_HOST
 
+START_TIMEOUT_SECONDS = 30
+
 
 @dataclass(frozen=True)
 class Mail:
@@ -34,7 +36,13 @@ class MailSink:
 
 @contextmanager
 def run_smtp_server(handler: MailSink, port: int) -> Iterator[None]:
-    controller = Controller(handler, LOOPBACK_HOST, port, server_hostname="localhost")
+    controller = Controller(
+        handler,
+        LOOPBACK_HOST,
+        port,
+        server_hostname="localhost",
+        ready_timeout=START_TIMEOUT_SECONDS,
+    )
     controller.start()
     try:
         yield

@@ -11,11 +11,14 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
+from evenhour.checkout_timeout import enforce_checkout_timeout
 from evenhour.settings import DatabaseSettings
 
 # Each timeout is below the app's 10-second request timeout, so the app receives a 503.
 POOL_TIMEOUT_SECONDS = 8
-STATEMENT_TIMEOUT_MS = 5000
+STATEMENT_TIMEOUT_SECONDS = 5
+# A responsive server gets this long to report its own statement timeout.
+CHECKOUT_GRACE_SECONDS = 1
 CONNECT_ARGUMENTS = {"connect_timeout": 3, "tcp_user_timeout": 5000}
 
 
@@ -39,9 +42,9 @@ class Database:
     """One pool with two entry points: transactional sessions and single-statement reads."""
 
     def __init__(
-        self, settings: DatabaseSettings, statement_timeout_ms: int = STATEMENT_TIMEOUT_MS
+        self, settings: DatabaseSettings, statement_timeout_seconds: int = STATEMENT_TIMEOUT_SECONDS
     ) -> None:
-        options = f"-c statement_timeout={statement_timeout_ms}"
+        options = f"-c statement_timeout={statement_timeout_seconds}s"
         self.engine = create_async_engine(
             build_engine_url(settings.database_url),
             isolation_level="AUTOCOMMIT",
@@ -51,6 +54,7 @@ class Database:
             connect_args={**CONNECT_ARGUMENTS, "options": options},
             hide_parameters=True,
         )
+        enforce_checkout_timeout(self.engine, statement_timeout_seconds + CHECKOUT_GRACE_SECONDS)
         self.create_session = async_sessionmaker(
             self.engine.execution_options(isolation_level="READ COMMITTED"), expire_on_commit=False
         )
@@ -66,19 +70,16 @@ class Database:
         A stale pooled connection invalidates the whole pool and the read is repeated once. Every
         authenticated request starts with such a read, so no ping is needed at checkout.
         """
-        try:
-            return await self._execute(statement, parameters)
-        except DBAPIError as error:
-            if not error.connection_invalidated:
-                raise
-            return await self._execute(statement, parameters)
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS), self._read_semaphore:
+            try:
+                return await self._execute(statement, parameters)
+            except DBAPIError as error:
+                if not error.connection_invalidated:
+                    raise
+                return await self._execute(statement, parameters)
 
     async def _execute(
         self, statement: Executable, parameters: Mapping[str, object] | None
     ) -> Sequence[Row[*tuple[Any, ...]]]:
-        async with (
-            asyncio.timeout(POOL_TIMEOUT_SECONDS),
-            self._read_semaphore,
-            self.engine.connect() as connection,
-        ):
+        async with self.engine.connect() as connection:
             return (await connection.execute(statement, parameters)).all()

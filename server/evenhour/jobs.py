@@ -20,7 +20,7 @@ from evenhour.shared_plans.tasks import delete_expired_plans
 ROLL_OVER_WEEK = "roll_over_week"
 DELETE_EXPIRED_RECORDS = "delete_expired_records"
 BROKER_TIMEOUT_SECONDS = 2
-JOB_STATEMENT_TIMEOUT_MS = 300_000
+JOB_STATEMENT_TIMEOUT_SECONDS = 300
 
 Result = TypeVar("Result")
 
@@ -31,7 +31,7 @@ def run_with_session(
     """Run `job` in its own event loop. A pool cannot outlive its loop, so each run has its own."""
 
     async def run_job() -> Result:
-        database = Database(settings, JOB_STATEMENT_TIMEOUT_MS)
+        database = Database(settings, JOB_STATEMENT_TIMEOUT_SECONDS)
         try:
             async with database.create_session() as session:
                 result = await job(session)
@@ -51,7 +51,10 @@ def create_celery_app(settings: Settings) -> Celery:
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
         broker_connection_max_retries=None,
         broker_connection_timeout=BROKER_TIMEOUT_SECONDS,
-        broker_transport_options={"socket_connect_timeout": BROKER_TIMEOUT_SECONDS},
+        broker_transport_options={
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+        },
         beat_schedule={
             # At 12:00 UTC on Monday the previous week has ended in every time zone.
             ROLL_OVER_WEEK: {

@@ -1,6 +1,7 @@
 """Fixtures. The API runs in Uvicorn on loopback, on real PostgreSQL and Redis."""
 
 from contextlib import ExitStack
+from unittest.mock import patch
 
 import httpx
 import pytest
@@ -16,7 +17,7 @@ from dev.transcriber import FixedTranscriber
 from evenhour.app import create_app
 from evenhour.database import build_engine_url
 from evenhour.models import Base
-from tests.support.factory import Factory
+from tests.support.factory import WEEK_START, Factory
 from tests.support.servers import run_app
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -57,6 +58,13 @@ def shared_client(settings):
     with run_app(create_app(settings, TRANSCRIBER)) as url, httpx.Client(base_url=url) as client:
         client.timeout = 30
         yield client
+
+
+@pytest.fixture(scope="session", autouse=True)
+def pin_current_week():
+    """A run that crosses Monday 00:00 UTC must not move the range of accepted weeks."""
+    with patch("evenhour.leaderboard.weeks.get_current_week_start", return_value=WEEK_START):
+        yield
 
 
 @pytest.fixture

@@ -1,6 +1,8 @@
+import json
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from celery.beat import Scheduler
 from sqlalchemy import func, update
 
 from evenhour.jobs import DELETE_EXPIRED_RECORDS, ROLL_OVER_WEEK, create_celery_app
@@ -12,6 +14,29 @@ from tests.support.factory import WEEK_START
 def run_scheduled_job(settings):
     celery = create_celery_app(settings)
     return lambda name: celery.tasks[celery.conf.beat_schedule[name]["task"]].apply(throw=True)
+
+
+@pytest.mark.parametrize(
+    ("last_run_time", "current_time", "expected_task_names"),
+    [
+        ("2030-01-07T11:59Z", "2030-01-07T12:00Z", ["roll_over_week"]),
+        ("2030-01-08T11:59Z", "2030-01-08T12:00Z", []),
+        ("2030-01-08T12:29Z", "2030-01-08T12:30Z", ["delete_expired_records"]),
+    ],
+    ids=["Monday noon", "Tuesday noon", "half past the hour"],
+)
+def test_scheduler_queues_the_due_jobs(
+    settings, redis, empty_storage, last_run_time, current_time, expected_task_names
+):
+    celery = create_celery_app(settings)
+    celery.now = lambda: datetime.fromisoformat(last_run_time)
+    scheduler = Scheduler(celery)
+    celery.now = lambda: datetime.fromisoformat(current_time)
+
+    scheduler.tick()
+
+    messages = map(json.loads, redis.lrange("celery", 0, -1))
+    assert [message["headers"]["task"] for message in messages] == expected_task_names
 
 
 def test_rollover_keeps_eight_past_weeks(factory, user, run_scheduled_job):

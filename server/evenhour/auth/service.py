@@ -66,4 +66,4 @@ async def sign_out(session: AsyncSession, events: EventBus, claims: TokenClaims)
     await session.execute(delete(AuthSession).where(AuthSession.id == claims.session_id))
     await session.commit()
     # A WebSocket checks its token before each event, so this closes those of the revoked session.
-    await events.publish(ReadyEvent(), [claims.user_id])
+    await events.publish([claims.user_id], ReadyEvent())

@@ -22,7 +22,7 @@ EventQueue = asyncio.Queue[ServerEvent]
 
 
 class Envelope(BaseModel):
-    event: ServerEvent
+    events: list[ServerEvent]
     recipient_ids: set[UUID]
 
 
@@ -43,13 +43,16 @@ class EventBus:
         self._channel = f"evenhour:events:{database_number}"
         self._queues_by_user_id: dict[UUID, set[EventQueue]] = {}
 
-    async def publish(self, event: ServerEvent, recipient_ids: Iterable[UUID]) -> None:
-        """Publish `event` best-effort. Call this after the commit that the event describes."""
-        envelope = Envelope(event=event, recipient_ids=set(recipient_ids))
+    async def publish(self, recipient_ids: Iterable[UUID], *events: ServerEvent) -> None:
+        """Publish `events` best-effort. Call this after the commit that they describe.
+
+        They share one message, so an unresponsive Redis delays the caller by one timeout.
+        """
+        envelope = Envelope(events=list(events), recipient_ids=set(recipient_ids))
         try:
             await self._redis.publish(self._channel, envelope.model_dump_json())
         except RedisError as error:
-            logger.warning("Dropped a %s event: %s", event.type, error)
+            logger.warning("Dropped the events %s: %s", [event.type for event in events], error)
 
     @contextmanager
     def subscribe(self, user_id: UUID) -> Iterator[EventQueue]:
@@ -81,7 +84,8 @@ class EventBus:
                 match await pubsub.get_message(timeout=POLL_TIMEOUT_SECONDS):
                     case {"type": "message", "data": data}:
                         envelope = Envelope.model_validate_json(data)
-                        self._deliver(envelope.event, envelope.recipient_ids)
+                        for event in envelope.events:
+                            self._deliver(event, envelope.recipient_ids)
                     case {"type": "subscribe"}:
                         # Events published before this (re)subscription are lost.
                         self._deliver(ReadyEvent(), self._queues_by_user_id)

@@ -59,7 +59,7 @@ async def leave_group(
     group = await lock_group_as_member(session, user_id, group_id)
     await delete_memberships(session, user_id, [group_id])
     await session.commit()
-    await events.publish(GROUPS_CHANGED, group.member_ids)
+    await events.publish(group.member_ids, GROUPS_CHANGED)
 
 
 async def leave_all_groups(session: AsyncSession, user_id: UUID) -> None:
@@ -78,7 +78,7 @@ async def remove_member(
         raise ApiError(ErrorCode.MEMBER_NOT_FOUND, f"User {member_id} is not in group {group_id}")
     await delete_memberships(session, member_id, [group_id])
     await session.commit()
-    await events.publish(GROUPS_CHANGED, group.member_ids)
+    await events.publish(group.member_ids, GROUPS_CHANGED)
 
 
 async def replace_join_code(
@@ -90,7 +90,7 @@ async def replace_join_code(
         update(FocusGroup).where(FocusGroup.id == group_id).values(join_code=group.join_code)
     )
     await session.commit()
-    await events.publish(GROUPS_CHANGED, group.member_ids)
+    await events.publish(group.member_ids, GROUPS_CHANGED)
     return group
 
 
@@ -105,7 +105,7 @@ async def add_member(
     session.add(Membership(group_id=group_id, user_id=user_id))
     [group] = await load_groups(session, FocusGroup.id == group_id)
     await session.commit()
-    await events.publish(GROUPS_CHANGED, group.member_ids)
+    await events.publish(group.member_ids, GROUPS_CHANGED)
     return group
 
 

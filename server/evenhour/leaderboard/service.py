@@ -88,4 +88,4 @@ async def replace_focus_total(
     )
     contact_ids = await list_contact_ids(session, user_id, PartnershipStatus.ACTIVE)
     await session.commit()
-    await events.publish(LEADERBOARD_CHANGED, contact_ids)
+    await events.publish(contact_ids, LEADERBOARD_CHANGED)

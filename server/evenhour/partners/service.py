@@ -70,7 +70,7 @@ async def invite_partner(
     session.add(partnership)
     await session.commit()
     event = PartnerInvitedEvent(partnership_id=partnership.id, display_name=inviter.public_name)
-    await events.publish(event, [invitee.id])
+    await events.publish([invitee.id], event)
     return build_response(partnership, invitee)
 
 
@@ -82,7 +82,7 @@ async def accept_partnership(
         raise ApiError(ErrorCode.NOT_INVITEE, "Only the invitee can accept a partnership")
     partnership.status = PartnershipStatus.ACTIVE
     await session.commit()
-    await events.publish(PARTNERS_CHANGED, [user_id, partner.id])
+    await events.publish([user_id, partner.id], PARTNERS_CHANGED)
     return build_response(partnership, partner)
 
 
@@ -93,8 +93,7 @@ async def end_partnership(
     partnership.status = PartnershipStatus.ENDED
     await session.execute(delete(SharedPlan).where(SharedPlan.partnership_id == partnership_id))
     await session.commit()
-    for event in (PARTNERS_CHANGED, PLANS_CHANGED):
-        await events.publish(event, [user_id, partner.id])
+    await events.publish([user_id, partner.id], PARTNERS_CHANGED, PLANS_CHANGED)
 
 
 async def lock_inviter_and_invitee(

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -16,6 +15,8 @@ from evenhour.partners.models import OPEN_STATUSES, Partnership, involves_user
 from evenhour.profiles.locks import lock_user
 from evenhour.profiles.models import User
 from evenhour.profiles.schemas import Profile, ProfileUpdate
+
+PROFILE_CHANGE_EVENTS = (GROUPS_CHANGED, PARTNERS_CHANGED, PLANS_CHANGED)
 
 
 async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
@@ -37,7 +38,7 @@ async def update_profile(
         await session.execute(delete(FocusTotal).where(FocusTotal.user_id == user_id))
     contact_ids = await list_contact_ids(session, user_id, *OPEN_STATUSES)
     await session.commit()
-    await publish_profile_change(events, contact_ids)
+    await events.publish(contact_ids, *PROFILE_CHANGE_EVENTS)
     return Profile.from_user(user)
 
 
@@ -58,9 +59,4 @@ async def delete_account(session: AsyncSession, events: EventBus, user_id: UUID)
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     await session.delete(user)
     await session.commit()
-    await publish_profile_change(events, contact_ids)
-
-
-async def publish_profile_change(events: EventBus, contact_ids: Sequence[UUID]) -> None:
-    for event in (GROUPS_CHANGED, PARTNERS_CHANGED, PLANS_CHANGED):
-        await events.publish(event, contact_ids)
+    await events.publish(contact_ids, *PROFILE_CHANGE_EVENTS)

@@ -53,7 +53,7 @@ async def send_plan(
         raise ApiError(ErrorCode.PLAN_ID_CONFLICT, f"id {plan.id} belongs to another plan")
     await session.commit()
     event = PlanReceivedEvent(plan_id=plan.id, display_name=owner.public_name)
-    await events.publish(event, [plan.recipient_id])
+    await events.publish([plan.recipient_id], event)
 
 
 async def remove_plan(
@@ -70,7 +70,7 @@ async def remove_plan(
     if party_ids is None:
         raise ApiError(ErrorCode.PLAN_NOT_FOUND, f"The caller has no plan {plan_id}")
     await session.commit()
-    await events.publish(PLANS_CHANGED, party_ids)
+    await events.publish(party_ids, PLANS_CHANGED)
 
 
 async def load_plans(

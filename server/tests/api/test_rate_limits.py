@@ -1,15 +1,7 @@
 import pytest
 
 from evenhour.rate_limits import get_client_network
-from tests.support.factory import get_error, post_recording
-
-
-def request_code(user):
-    return user.post("/auth/request-code", json={"email": user.email})
-
-
-def verify_code(user):
-    return user.post("/auth/verify", json={"email": user.email, "code": "000000"})
+from tests.support.factory import get_error, post_recording, request_code, verify_code
 
 
 def join_group(user):

@@ -157,6 +157,14 @@ def build_plan(recipient, **fields):
     return plan | {"tasks": [build_task()]} | fields
 
 
+def request_code(user):
+    return user.post("/auth/request-code", json={"email": user.email})
+
+
+def verify_code(user):
+    return user.post("/auth/verify", json={"email": user.email, "code": "000000"})
+
+
 def post_recording(client, audio=None, reference_time="2030-01-07T08:00:00"):
     files = {"audio": ("recording", build_wav() if audio is None else audio)}
     return client.post("/voice/parse", files=files, data={"referenceTime": reference_time})

@@ -14,11 +14,13 @@ def build_box(name, payload):
 
 
 def build_m4a(duration_ms, brand=b"mp42"):
-    """Build a container in the order that Android writes it: the movie header follows the data."""
+    """Build a container as a recorder streams it: padding, data with a 64-bit size, the header."""
     movie_header = struct.pack(">5I", 0, 0, 0, 1000, duration_ms) + bytes(80)
     return (
         build_box(b"ftyp", brand + bytes(4) + b"isommp42")
-        + build_box(b"mdat", bytes(64))
+        + build_box(b"free", bytes(3184))
+        + struct.pack(">I4sQ", 1, b"mdat", 16 + 64)
+        + bytes(64)
         + build_box(b"moov", build_box(b"mvhd", movie_header))
     )
 
@@ -66,7 +68,7 @@ def test_rejects_longer_audio(client, audio):
 
 
 @pytest.mark.parametrize(
-    "audio", [b"", b"not audio", build_m4a(5000)[:60]], ids=["empty", "text", "truncated"]
+    "audio", [b"", b"not audio", build_m4a(5000)[:-120]], ids=["empty", "text", "truncated"]
 )
 def test_rejects_unreadable_audio(client, audio):
     assert get_error(post_recording(client, audio)) == (415, "unsupported_audio")
