@@ -11,9 +11,10 @@ captureScene('backup-confirm', BACKUP, ({ page }) =>
 captureScene('backup-refused', BACKUP, ({ page }) =>
   pickBackupFile(page, buildBackupText().slice(0, -20)),
 );
-captureScene('backup-unreadable-data', BACKUP, ({ phone }) =>
-  phone.evaluate(({ stores }) => {
+captureScene('backup-unreadable-data', BACKUP, async ({ phone, page }) => {
+  await phone.evaluate(({ stores }) => {
     stores.lastBackupDate.save('2026-11-03');
     stores.database.quarantine.add('scratchNote', '{"text":"Buy');
-  }),
-);
+  });
+  await page.getByRole('button', { name: 'Open Backup' }).click();
+});

@@ -161,6 +161,7 @@ describe('unreadable data', () => {
   it('is saved with its original text', async () => {
     const app = await renderBackup();
     await runAndSettle(() => app.stores.database.quarantine.add('scratchNote', '{"text":"Buy'));
+    await pressButton('Open Backup');
 
     await pressButton('Save unreadable data');
 
