@@ -16,7 +16,7 @@ async function renderRecordedDay() {
     arrange: ({ stores }) => {
       stores.blockRules.upsert(buildRule({ dailyLimitMinutes: 90 }));
       stores.usage.recordDismissedOpen('com.example.chat');
-      stores.focus.start(buildSessionOptions());
+      stores.focus.startSession(buildSessionOptions());
       storeTasks(stores, [
         buildTask({ category: 'FOCUS' }),
         buildTask({ title: 'Walk', startMinute: 480, status: 'done' }),

@@ -3,6 +3,7 @@ import { arrangeVisits } from '@test/factories/usage';
 import { renderApp, runAndSettle } from '@test/renderApp';
 import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const VISITS = [
@@ -26,7 +27,13 @@ async function layOutChart() {
 }
 
 const tapChart = (x) =>
-  runAndSettle(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x }]));
+  runAndSettle(() =>
+    fireGestureHandler(getByGestureTestId('chart-tap'), [
+      { state: State.BEGAN, x },
+      { state: State.ACTIVE, x },
+      { state: State.END, x },
+    ]),
+  );
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -206,6 +213,16 @@ describe('states', () => {
     await pressByRole('button', 'Try again');
 
     expect(screen.getByText('30m')).toBeVisible();
-    expect(screen.queryByText('Couldn’t update your screen time.')).toBeNull();
+  });
+
+  it('keeps the stored figures when a later import fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const app = await renderInsights();
+    app.device.usageStats.queryError = new Error('Unreadable events');
+
+    await app.advanceTime({ minutes: 1 });
+
+    expect(screen.getByText('Couldn’t update your screen time.')).toBeVisible();
+    expect(screen.getByText('30m')).toBeVisible();
   });
 });

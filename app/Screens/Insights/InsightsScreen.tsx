@@ -1,6 +1,7 @@
 import { EmptyState } from '@Components/EmptyState';
 import { ScrollScreen } from '@Components/Screen';
 import { SettingsButton } from '@Components/SettingsButton';
+import { SocialButton } from '@Components/Social/SocialButton';
 import { TabHeader } from '@Components/TabHeader';
 import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
 import { useRequestPermission } from '@Hooks/Permissions/useRequestPermission';
@@ -30,6 +31,7 @@ export function InsightsScreen(): ReactElement {
     <ScrollScreen
       header={
         <TabHeader title="Insights">
+          <SocialButton />
           <SettingsButton />
         </TabHeader>
       }

@@ -1,11 +1,8 @@
-import { Banner } from '@Components/Banner';
 import { PeriodNavigator } from '@Components/PeriodNavigator';
 import { SegmentedControl } from '@Components/SegmentedControl';
-import { useStores } from '@Contexts/RuntimeContext';
 import { useToday } from '@Hooks/useClock';
 import { useTimeFormatter } from '@Hooks/useTimeFormatter';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useInsightsPeriod } from '../Hooks/useInsightsPeriod';
 import { getPeriodTitle } from '../insightsPeriod';
@@ -18,8 +15,6 @@ const UNIT_OPTIONS = [
 ] as const;
 
 export function PeriodBrowser(): ReactElement {
-  const { usageImport } = useStores();
-  const status = useStore(usageImport, (state) => state.status);
   const { period, setUnit, shift } = useInsightsPeriod();
   const title = getPeriodTitle(period, useToday(), useTimeFormatter());
 
@@ -38,18 +33,7 @@ export function PeriodBrowser(): ReactElement {
         onNext={() => shift(1)}
         isNextDisabled={period.isCurrent}
       />
-      {status === 'failed' && (
-        <Banner
-          tone="warning"
-          message="Couldn’t update your screen time."
-          action={{ label: 'Try again', onPress: usageImport.requestImport }}
-        />
-      )}
-      <PeriodReport
-        key={`${period.unit} ${period.range.startDate}`}
-        period={period}
-        isImportPending={status === 'pending'}
-      />
+      <PeriodReport key={`${period.unit} ${period.range.startDate}`} period={period} />
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { EmptyState } from '@Components/EmptyState';
+import { Banner } from '@Components/Banner';
 import { FigureCard, FigureRow } from '@Components/Insights/FigureCard';
 import { StoppedOpens } from '@Components/Insights/StoppedOpens';
-import { LoadingState } from '@Components/LoadingState';
+import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { sumBy } from '@Domain/Insights/collections';
 import type { PeriodUsage } from '@Domain/Insights/periodUsage';
@@ -10,9 +10,11 @@ import { MS_PER_MINUTE } from '@Domain/Time/units';
 import { useFocusMinutesByDate } from '@Hooks/Focus/useFocusHistory';
 import { formatUsageMs } from '@Utils/describeUsage';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { usePeriodUsage } from '../Hooks/usePeriodUsage';
 import type { InsightsPeriod } from '../insightsPeriod';
+import { NoUsage } from './NoUsage';
 import { ScreenTimeCard } from './ScreenTimeCard';
 import { TopApps } from './TopApps';
 
@@ -50,39 +52,25 @@ function FocusAndDistraction({
   );
 }
 
-function NoUsage({ period }: { period: InsightsPeriod }): ReactElement {
-  return period.isCurrent ? (
-    <EmptyState
-      illustration="chart"
-      title="No screen time yet"
-      message="Use your phone as usual, and your time will appear here."
-    />
-  ) : (
-    <EmptyState
-      illustration="chart"
-      title={`No data for this ${period.unit}`}
-      message="Android keeps only a few days of usage, so Evenhour knows only the days that it saved."
-    />
-  );
-}
-
-interface PeriodReportProps {
-  period: InsightsPeriod;
-  isImportPending: boolean;
-}
-
-export function PeriodReport({ period, isImportPending }: PeriodReportProps): ReactElement {
+export function PeriodReport({ period }: { period: InsightsPeriod }): ReactElement {
+  const { usageImport } = useStores();
+  const status = useStore(usageImport, (state) => state.status);
   const usage = usePeriodUsage(period);
-  if (usage === null && isImportPending) {
-    return <LoadingState label="Counting your screen time" />;
-  }
+  const retryAction = { label: 'Try again', onPress: usageImport.requestImport };
 
   return (
     <>
       {usage === null ? (
-        <NoUsage period={period} />
+        <NoUsage period={period} status={status} retryAction={retryAction} />
       ) : (
         <>
+          {status === 'failed' && (
+            <Banner
+              tone="warning"
+              message="Couldn’t update your screen time."
+              action={retryAction}
+            />
+          )}
           <ScreenTimeCard period={period} usage={usage} />
           <FocusAndDistraction range={period.range} usage={usage} />
           <TopApps apps={usage.apps} />
