@@ -1,5 +1,6 @@
 import type { ActiveSession } from '@Domain/Focus/activeSession';
-import { type FocusPhase, getActiveSession } from '@Domain/Focus/focusPhase';
+import { type FocusPhase, getActiveSession, getPhaseTimer } from '@Domain/Focus/focusPhase';
+import { getEndMinute } from '@Domain/Planner/task';
 import { addDays } from '@Domain/Time/isoDate';
 import type { DateRange, IsoDate } from '@Domain/Time/types';
 
@@ -10,12 +11,13 @@ import {
   type BlockPolicy,
   type BlockPolicyEntry,
   type BlockReason,
+  type BlockTarget,
   type TimerAlarm,
   type UpcomingTask,
 } from './blockPolicy';
 import { listProfileTargets, resolveProfile } from './blockProfile';
 import { type BlockRule, getRuleWindow, listRestrictedPackageNames } from './blockRule';
-import { isProtectedTask, type PolicyTask, type ProtectedTask } from './protectedTask';
+import { isProtectedTask, type PolicyTask } from './protectedTask';
 import type { BlockConfiguration } from './weakening';
 
 const POLICY_DAYS_AHEAD = 14;
@@ -43,40 +45,40 @@ function buildRuleEntries(rule: BlockRule): BlockPolicyEntry[] {
   return [{ target, window, dailyLimitMinutes, reason, taskTitle: null }];
 }
 
-function buildProfileEntries(
-  { rules, profiles }: BlockConfiguration,
-  profileId: string,
-  entry: { window: ActiveWindow; reason: BlockReason; taskTitle: string | null },
+function buildOutrightEntries(
+  targets: readonly BlockTarget[],
+  window: ActiveWindow,
+  reason: BlockReason,
+  taskTitle: string | null,
 ): BlockPolicyEntry[] {
-  return listProfileTargets(resolveProfile(profiles, profileId), rules).map((target) => ({
-    target,
-    dailyLimitMinutes: null,
-    ...entry,
-  }));
+  return targets.map((target) => ({ target, window, dailyLimitMinutes: null, reason, taskTitle }));
 }
 
 function buildSessionEntries(
-  configuration: BlockConfiguration,
+  { rules, profiles }: BlockConfiguration,
   session: ActiveSession | null,
 ): BlockPolicyEntry[] {
   if (!session?.timer.deadline) {
     return [];
   }
-  return buildProfileEntries(configuration, session.blockProfileId, {
-    window: { type: 'until', deadline: session.timer.deadline },
-    reason: 'focusSession',
-    taskTitle: session.task?.title ?? null,
-  });
+  return buildOutrightEntries(
+    listProfileTargets(resolveProfile(profiles, session.blockProfileId), rules),
+    { type: 'until', deadline: session.timer.deadline },
+    'focusSession',
+    session.task?.title ?? null,
+  );
 }
 
-function buildTaskEntries(
-  configuration: BlockConfiguration,
-  { blockProfileId, title, date, startMinute, durationMinutes }: ProtectedTask,
-): BlockPolicyEntry[] {
-  return buildProfileEntries(configuration, blockProfileId, {
-    window: { type: 'dated', date, startMinute, endMinute: startMinute + durationMinutes },
-    reason: 'protectedTask',
-    taskTitle: title,
+function buildTaskEntries({ rules, profiles, tasks }: BlockPolicySource): BlockPolicyEntry[] {
+  const targetsByProfileId = new Map<string, BlockTarget[]>();
+  return tasks.filter(isProtectedTask).flatMap((task) => {
+    const { blockProfileId, title, date, startMinute } = task;
+    const targets =
+      targetsByProfileId.get(blockProfileId) ??
+      listProfileTargets(resolveProfile(profiles, blockProfileId), rules);
+    targetsByProfileId.set(blockProfileId, targets);
+    const window = { type: 'dated', date, startMinute, endMinute: getEndMinute(task) } as const;
+    return buildOutrightEntries(targets, window, 'protectedTask', title);
   });
 }
 
@@ -118,7 +120,7 @@ export function buildBlockPolicy(source: BlockPolicySource): BlockPolicy {
     version: BLOCK_POLICY_VERSION,
     entries: [
       ...buildSessionEntries(source, session),
-      ...tasks.filter(isProtectedTask).flatMap((task) => buildTaskEntries(source, task)),
+      ...buildTaskEntries(source),
       ...rules.flatMap(buildRuleEntries),
     ],
     pausedUntil: blockerState.pausedUntil,
@@ -128,4 +130,19 @@ export function buildBlockPolicy(source: BlockPolicySource): BlockPolicy {
     restrictedPackageNames: listRestrictedPackageNames(rules),
     upcomingTasks: listUpcomingTasks(tasks),
   };
+}
+
+/**
+ * Returns whether two sources, compared by reference, give the same policy. A focus phase affects
+ * the policy only while its timer runs, and each run has its own deadline object.
+ */
+export function isSamePolicySource(first: BlockPolicySource, second: BlockPolicySource): boolean {
+  return (
+    first.rules === second.rules &&
+    first.profiles === second.profiles &&
+    first.blockerState === second.blockerState &&
+    getPhaseTimer(first.focusPhase)?.deadline === getPhaseTimer(second.focusPhase)?.deadline &&
+    first.tasks.length === second.tasks.length &&
+    first.tasks.every((task, index) => task === second.tasks[index])
+  );
 }

@@ -1,6 +1,11 @@
 import { updateTask } from '@Domain/Planner/taskChanges';
 import { createTestRuntime, flushPromises } from '@test/createTestRuntime';
-import { buildProtectedTask, buildRule, VIDEO_APP } from '@test/factories/blocker';
+import {
+  buildProtectedTask,
+  buildRule,
+  buildSessionOptions,
+  VIDEO_APP,
+} from '@test/factories/blocker';
 
 /** Plans a protected task from 10:00 to 11:00 on Tuesday 12 January. The time is 10:12. */
 function planProtectedTask(overrides = {}) {
@@ -76,6 +81,17 @@ describe('sending', () => {
     const setPolicy = jest.spyOn(app.device.blockEnforcer, 'setPolicy');
 
     app.stores.tasks.add(buildProtectedTask({ date: '2027-06-01' }));
+    await app.advanceTime({ minutes: 5 });
+
+    expect(setPolicy).not.toHaveBeenCalled();
+  });
+
+  it('skips the checkpoints of a running session', async () => {
+    const app = await createTestRuntime({
+      arrange: ({ stores }) => stores.focus.startSession(buildSessionOptions()),
+    });
+    const setPolicy = jest.spyOn(app.device.blockEnforcer, 'setPolicy');
+
     await app.advanceTime({ minutes: 5 });
 
     expect(setPolicy).not.toHaveBeenCalled();
