@@ -16,9 +16,13 @@ export const blockerStateSchema = v.object({
   /** Set while Strict Mode is on. See `getTrustedInstant`. */
   clockAnchor: v.nullable(instantSchema),
   pausedUntil: v.nullable(instantSchema),
-  /** Valid until `pauseCountResetAt`. Read it with `getPausesToday`. */
+  /** Read it with `getPausesToday`. */
   pausesToday: v.number(),
-  pauseCountResetAt: v.nullable(instantSchema),
+  /**
+   * The midnight at which `pausesToday` and `clockAnchor` expire. It is set once a day, so a later
+   * change of the clock or the time zone does not move it.
+   */
+  dayEndsAt: v.nullable(instantSchema),
 });
 
 export type BlockerState = v.InferOutput<typeof blockerStateSchema>;
@@ -28,7 +32,7 @@ export const INITIAL_BLOCKER_STATE: BlockerState = {
   clockAnchor: null,
   pausedUntil: null,
   pausesToday: 0,
-  pauseCountResetAt: null,
+  dayEndsAt: null,
 };
 
 /** In Strict Mode, replaces the wall time by the anchor plus the monotonic time since then. */
@@ -38,29 +42,34 @@ export function getTrustedInstant({ clockAnchor }: BlockerState, now: Instant): 
     : now;
 }
 
-export function getPausesToday(state: BlockerState, now: Instant): number {
-  const resetAt = state.pauseCountResetAt;
-  const remainingMs = resetAt === null ? 0 : getRemainingMs(resetAt, now);
-  // A reset more than one day ahead was recorded under a wrong clock that is now corrected.
-  return remainingMs > 0 && remainingMs <= MAX_DAY_LENGTH_MS ? state.pausesToday : 0;
+/** Moves a deadline of an earlier boot onto the current monotonic clock, and drops a past one. */
+function rebaseDeadline(
+  deadline: Instant | null,
+  maxRemainingMs: number,
+  now: Instant,
+): Instant | null {
+  const remainingMs = deadline === null ? 0 : getRemainingMs(deadline, now);
+  // A deadline beyond `maxRemainingMs` was recorded under a wrong clock that is now corrected.
+  if (remainingMs === 0 || remainingMs > maxRemainingMs) {
+    return null;
+  }
+  return deadline?.bootCount === now.bootCount ? deadline : addMs(now, remainingMs);
 }
 
-export function startPause(
-  state: BlockerState,
-  minutes: PauseMinutes,
-  now: Instant,
-  nextMidnight: Instant,
-): BlockerState {
+export function getPausesToday(state: BlockerState, now: Instant): number {
+  return rebaseDeadline(state.dayEndsAt, MAX_DAY_LENGTH_MS, now) === null ? 0 : state.pausesToday;
+}
+
+export function startPause(state: BlockerState, minutes: PauseMinutes, now: Instant): BlockerState {
   return {
     ...state,
     pausedUntil: addMs(now, minutes * MS_PER_MINUTE),
-    pausesToday: getPausesToday(state, now) + 1,
-    pauseCountResetAt: nextMidnight,
+    pausesToday: state.pausesToday + 1,
   };
 }
 
 export function endPause(state: BlockerState): BlockerState {
-  return state.pausedUntil === null ? state : { ...state, pausedUntil: null };
+  return { ...state, pausedUntil: null };
 }
 
 export function enableStrictMode(state: BlockerState, now: Instant): BlockerState {
@@ -71,28 +80,23 @@ export function disableStrictMode(state: BlockerState): BlockerState {
   return { ...state, strictMode: false, clockAnchor: null };
 }
 
-/** Moves a deadline of an earlier boot onto the current monotonic clock, and drops a past one. */
-function rebaseDeadline(
-  deadline: Instant | null,
-  maxRemainingMs: number,
-  now: Instant,
-): Instant | null {
-  const remainingMs = deadline === null ? 0 : getRemainingMs(deadline, now);
-  if (remainingMs === 0 || remainingMs > maxRemainingMs) {
-    return null;
-  }
-  return deadline?.bootCount === now.bootCount ? deadline : addMs(now, remainingMs);
-}
-
-/** Drops past deadlines, and re-anchors everything else after a reboot. */
-export function reconcileBlockerState(state: BlockerState, now: Instant): BlockerState {
+/**
+ * Drops past deadlines. At the end of the day and after a reboot, the anchor adopts the wall clock,
+ * so an anchor that was taken from a wrong clock lasts one day at most.
+ */
+export function expireDeadlines(state: BlockerState, now: Instant): BlockerState {
   const maxPauseMinutes = state.strictMode ? STRICT_PAUSE_MINUTES : MAX_PAUSE_MINUTES;
-  const needsAnchor = state.strictMode && state.clockAnchor?.bootCount !== now.bootCount;
+  const dayEndsAt = rebaseDeadline(state.dayEndsAt, MAX_DAY_LENGTH_MS, now);
+  const isAnchorCurrent = dayEndsAt !== null && state.clockAnchor?.bootCount === now.bootCount;
   return {
     ...state,
-    clockAnchor: needsAnchor ? now : state.clockAnchor,
+    clockAnchor: state.strictMode && !isAnchorCurrent ? now : state.clockAnchor,
     pausedUntil: rebaseDeadline(state.pausedUntil, maxPauseMinutes * MS_PER_MINUTE, now),
     pausesToday: getPausesToday(state, now),
-    pauseCountResetAt: rebaseDeadline(state.pauseCountResetAt, MAX_DAY_LENGTH_MS, now),
+    dayEndsAt,
   };
+}
+
+export function needsDayEnd(state: BlockerState): boolean {
+  return state.dayEndsAt === null && (state.strictMode || state.pausesToday > 0);
 }

@@ -4,10 +4,11 @@ import {
   disableStrictMode,
   enableStrictMode,
   endPause,
+  expireDeadlines,
   getTrustedInstant,
   INITIAL_BLOCKER_STATE,
+  needsDayEnd,
   type PauseMinutes,
-  reconcileBlockerState,
   startPause,
 } from '@Domain/Blocker/blockerState';
 import { addMs, type Instant } from '@Domain/Time/instant';
@@ -24,7 +25,7 @@ export interface BlockerStore extends ReadonlyStore<BlockerState> {
   pauseBlocking(minutes: PauseMinutes): void;
   resumeBlocking(): void;
   setStrictMode(isEnabled: boolean): void;
-  /** Clears a pause that has ended, and re-anchors the clock after a reboot. Idempotent. */
+  /** Clears past deadlines, and re-anchors the clock on a new day or boot. Idempotent. */
   reconcile(): void;
 }
 
@@ -37,17 +38,15 @@ export function createBlockerStore({ database, services }: StoreDependencies): B
     backupScope: 'never',
   });
 
-  function getTrustedNow(): Instant {
-    return getTrustedInstant(store.getState(), clock.getInstant());
-  }
-
   function getNextMidnight(now: Instant): Instant {
     const midnightEpochMs = clock.toEpochMs(clock.toLocalTime(now.epochMs).date, MINUTES_PER_DAY);
     return addMs(now, midnightEpochMs - now.epochMs);
   }
 
   function updateState(update: (state: BlockerState, now: Instant) => BlockerState): void {
-    const nextState = update(store.getState(), clock.getInstant());
+    const now = clock.getInstant();
+    const state = update(expireDeadlines(store.getState(), now), now);
+    const nextState = needsDayEnd(state) ? { ...state, dayEndsAt: getNextMidnight(now) } : state;
     if (!shallow(nextState, store.getState())) {
       save(nextState);
     }
@@ -55,13 +54,11 @@ export function createBlockerStore({ database, services }: StoreDependencies): B
 
   return {
     ...store,
-    getTrustedLocalTime: () => clock.toLocalTime(getTrustedNow().epochMs),
-    pauseBlocking: (minutes) =>
-      updateState((state, now) =>
-        startPause(state, minutes, now, getNextMidnight(getTrustedNow())),
-      ),
+    getTrustedLocalTime: () =>
+      clock.toLocalTime(getTrustedInstant(store.getState(), clock.getInstant()).epochMs),
+    pauseBlocking: (minutes) => updateState((state, now) => startPause(state, minutes, now)),
     resumeBlocking: () => updateState(endPause),
     setStrictMode: (isEnabled) => updateState(isEnabled ? enableStrictMode : disableStrictMode),
-    reconcile: () => updateState(reconcileBlockerState),
+    reconcile: () => updateState((state) => state),
   };
 }

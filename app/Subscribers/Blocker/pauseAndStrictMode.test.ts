@@ -1,6 +1,11 @@
 import { getPausesToday } from '@Domain/Blocker/blockerState';
 import { createTestRuntime, flushPromises } from '@test/createTestRuntime';
-import { buildRule, buildSessionOptions, VIDEO_APP } from '@test/factories/blocker';
+import {
+  buildRule,
+  buildScheduleRule,
+  buildSessionOptions,
+  VIDEO_APP,
+} from '@test/factories/blocker';
 
 /** Pauses, at 10:12, a blocker that always blocks the Video app. */
 function startPause({ strictMode = false, minutes = 15 } = {}) {
@@ -88,6 +93,18 @@ describe('the pause count', () => {
     expect(countPauses(app)).toBe(1);
   });
 
+  it('is kept at the midnight of a time zone that was chosen before the pause', async () => {
+    const app = await createTestRuntime({
+      arrange: ({ stores }) => stores.blocker.setStrictMode(true),
+    });
+    app.device.clock.setTimeZone('Pacific/Kiritimati');
+    app.stores.blocker.pauseBlocking(15);
+
+    await app.advanceTo('2027-01-13T00:30');
+
+    expect(countPauses(app)).toBe(1);
+  });
+
   it('is reset when a clock that was a year ahead is corrected across a reboot', async () => {
     const app = await startPause({ strictMode: true });
     app.kill();
@@ -134,6 +151,26 @@ describe('in Strict Mode, with the pause and a limit used and the clock moved to
     await app.advanceTo('2027-01-13T00:00');
 
     expect([countPauses(app), isBlocked(app)]).toEqual([0, false]);
+  });
+});
+
+describe('a 22:00-07:00 schedule, after Strict Mode is turned on under a clock 3 hours ahead', () => {
+  it.each([
+    ['2027-01-13T06:59', true],
+    ['2027-01-13T07:00', false],
+  ])('follows the corrected clock: at %s it blocks: %s', async (time, expected) => {
+    const app = await createTestRuntime({
+      time: '2027-01-12T13:12',
+      arrange: ({ stores }) => {
+        stores.blockRules.upsert(buildScheduleRule(1320, 420));
+        stores.blocker.setStrictMode(true);
+      },
+    });
+    app.device.clock.setWallClock('2027-01-12T10:12');
+
+    await app.advanceTo(time);
+
+    expect(isBlocked(app)).toBe(expected);
   });
 });
 

@@ -30,6 +30,7 @@ export function startBlockerSubscribers(runtime: AppRuntime): Unsubscribe[] {
   return [
     services.clock.onChange(reconcile),
     services.lifecycle.onResume(reconcile),
+    services.backgroundTask.onRun(reconcile),
     stores.blocker.subscribe(reconcile),
     stores.focus.subscribe(reconcile),
     ...startPolicySubscriber(runtime),
