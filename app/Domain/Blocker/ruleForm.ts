@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { SHORT_FORM_SURFACES } from './blockPolicy';
 import { activeDuringSchema, type BlockRule, dailyLimitSchema, LIMIT_MESSAGE } from './blockRule';
+import { parseMinutes } from './parseMinutes';
 
 const fieldsSchema = v.object({
   targetType: v.picklist(['app', 'shortForm']),
@@ -45,7 +46,7 @@ export const ruleFormSchema = v.pipe(
   ),
   v.forward(
     v.check(
-      (form) => !usesLimit(form) || v.is(dailyLimitSchema, Number(form.limitText)),
+      (form) => !usesLimit(form) || v.is(dailyLimitSchema, parseMinutes(form.limitText)),
       LIMIT_MESSAGE,
     ),
     ['limitText'],
@@ -80,7 +81,7 @@ export function fromRuleForm(form: RuleForm, id: string, enabled: boolean): Bloc
   return {
     id,
     target: targetType === 'app' ? { type: 'app', packageName } : { type: 'shortForm', surface },
-    dailyLimitMinutes: usesLimit(form) ? Number(form.limitText) : null,
+    dailyLimitMinutes: usesLimit(form) ? parseMinutes(form.limitText) : null,
     activeDuring,
     scheduleStart: hasSchedule ? form.scheduleStart : null,
     scheduleEnd: hasSchedule ? form.scheduleEnd : null,

@@ -4,6 +4,7 @@ import { SectionHeader } from '@Components/SectionHeader';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { Text } from '@Components/Text';
 import { TextField } from '@Components/TextField';
+import { parseMinutes } from '@Domain/Blocker/parseMinutes';
 import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
 import { formatMinutes } from '@Utils/formatDuration';
 import type { ReactElement } from 'react';
@@ -44,7 +45,7 @@ export function LimitFields({ values, errors, setField }: RuleFields): ReactElem
               <Chip
                 key={minutes}
                 label={formatMinutes(minutes)}
-                isSelected={Number(values.limitText) === minutes}
+                isSelected={parseMinutes(values.limitText) === minutes}
                 onPress={() => setField('limitText', String(minutes))}
               />
             ))}
