@@ -12,6 +12,15 @@ test('dragging the dial sets the session length', async ({ phone, page }) => {
   await expect(dial).toHaveAttribute('aria-valuenow', '60');
 });
 
+test('tapping the centre of the dial keeps the session length', async ({ phone, page }) => {
+  await phone.open({ route: ['Focus'] });
+  const dial = page.getByRole('slider', { name: 'Session length' });
+
+  await dial.tap();
+
+  await expect(dial).toHaveAttribute('aria-valuenow', '25');
+});
+
 test('a session blocks an app until it completes, then offers a break', async ({ phone, page }) => {
   await phone.open({ dataSet: 'sample', route: ['Focus'] });
   await page.getByRole('button', { name: 'Start', exact: true }).click();

@@ -56,14 +56,17 @@ export function DurationDial({ size, minutes, onChange }: DurationDialProps): Re
     }
   }
 
+  // With `minDistance(0)` instead, Android would activate the gesture before `onTouchesDown`.
   const drag = Gesture.Pan()
-    .minDistance(0)
+    .manualActivation(true)
     .onTouchesDown(({ allTouches }, stateManager) => {
       // A touch away from the ring is left to the scroll view.
       const isOnRing = allTouches.some(
         ({ x, y }) => Math.abs(Math.hypot(x - center, y - center) - radius) < MIN_TOUCH_TARGET / 2,
       );
-      if (!isOnRing && draggedMinutes.get() === null) {
+      if (isOnRing) {
+        stateManager.activate();
+      } else if (draggedMinutes.get() === null) {
         stateManager.fail();
       }
     })
