@@ -2,7 +2,11 @@ import { PhraseDialog } from '@Components/Blocker/PhraseDialog';
 import { RefusalDialog } from '@Components/Blocker/RefusalDialog';
 import { useServices, useStores } from '@Contexts/RuntimeContext';
 import { getPausesToday } from '@Domain/Blocker/blockerState';
-import { decideChange, type GuardedChange } from '@Domain/Blocker/strictModeGuard';
+import {
+  decideChange,
+  type GuardDecision,
+  type GuardedChange,
+} from '@Domain/Blocker/strictModeGuard';
 import { useDialog } from '@Hooks/useDialog';
 import { useCallback } from 'react';
 
@@ -17,30 +21,39 @@ export function useStrictModeGuard(): (change: GuardedChange) => Promise<boolean
 
   return useCallback(
     async (change) => {
-      const state = blocker.getState();
-      const decision = decideChange(change, {
-        strictMode: state.strictMode,
-        pausesToday: getPausesToday(state, clock.getInstant()),
-        hasActiveSession: focus.getState().type === 'session',
-        rules: blockRules.getState(),
-        profiles: blockProfiles.getState(),
-        now: blocker.getTrustedLocalTime(),
-      });
-      if (decision.type === 'allowed') {
-        return true;
+      function getDecision(): GuardDecision {
+        const state = blocker.getState();
+        return decideChange(change, {
+          strictMode: state.strictMode,
+          pausesToday: getPausesToday(state, clock.getInstant()),
+          hasActiveSession: focus.getState().type === 'session',
+          rules: blockRules.getState(),
+          profiles: blockProfiles.getState(),
+          now: blocker.getTrustedLocalTime(),
+        });
       }
-      const isConfirmed = await present<true>((resolve) =>
-        decision.type === 'refused' ? (
-          <RefusalDialog reason={decision.reason} onClose={() => resolve(null)} />
-        ) : (
+
+      if (getDecision().type === 'needsPhrase') {
+        const isConfirmed = await present<true>((resolve) => (
           <PhraseDialog
             changeType={change.type}
             onConfirm={() => resolve(true)}
             onCancel={() => resolve(null)}
           />
-        ),
-      );
-      return isConfirmed === true;
+        ));
+        if (!isConfirmed) {
+          return false;
+        }
+      }
+      // Decided again, because a session may have started while the dialog was open.
+      const decision = getDecision();
+      if (decision.type === 'refused') {
+        await present((resolve) => (
+          <RefusalDialog reason={decision.reason} onClose={() => resolve(null)} />
+        ));
+        return false;
+      }
+      return true;
     },
     [blocker, blockRules, blockProfiles, focus, clock, present],
   );
