@@ -18,6 +18,15 @@ captureScene('blocker-strict-refusal', { route: ['Blocker'] }, async ({ phone, p
   await page.getByRole('button', { name: 'Pause for 15 minutes' }).click();
 });
 
+captureScene(
+  'blocker-no-usage-access',
+  { permissions: { usage: false }, route: ['Blocker'] },
+  ({ phone }) =>
+    phone.evaluate(({ device }) =>
+      device.installedApps.uninstall(device.installedApps.getApp('News')),
+    ),
+);
+
 captureScene('rule-new', { route: ['RuleEditor'] }, ({ page }) =>
   page.getByRole('button', { name: 'Save rule' }).click(),
 );

@@ -34,6 +34,21 @@ describe('rules', () => {
     expect(screen.getByRole('heading', { name: 'Choose an app to limit' })).toBeOnTheScreen();
   });
 
+  it('does not report blocking as on without rules', async () => {
+    await renderBlocker({ rules: [] });
+
+    expect(screen.queryByText('Blocking is on')).toBeNull();
+  });
+
+  it('keeps the rule of an uninstalled app, under a readable name', async () => {
+    const { device } = await renderBlocker();
+
+    await runAndSettle(() => device.installedApps.uninstall(device.installedApps.getApp('Video')));
+
+    expect(getRuleSwitch()).toBeChecked();
+    expect(screen.getByText('Always blocked · Not installed')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Always blocked', buildRule()],
     ['21:00 – 02:00', buildScheduleRule(1260, 120)],
@@ -86,6 +101,14 @@ describe('rules', () => {
 });
 
 describe('a pause', () => {
+  it('is offered without rules while a session blocks short videos', async () => {
+    const app = await renderBlocker({ rules: [] });
+
+    await runAndSettle(() => app.stores.focus.startSession(buildSessionOptions()));
+
+    expect(screen.getByRole('button', { name: 'Pause for 15 minutes' })).toBeOnTheScreen();
+  });
+
   it('shows the time until blocking returns', async () => {
     const app = await renderBlocker();
     await pressByRole('button', 'Pause for 30 minutes');
@@ -180,6 +203,17 @@ describe('a session in Strict Mode', () => {
     await renderStrictSession();
 
     expect(screen.queryByRole('button', { name: /Pause for/ })).toBeNull();
+  });
+
+  it('refuses a change whose phrase dialog was opened before the session', async () => {
+    const app = await renderBlocker({ strictMode: true });
+    await pressByRole('switch', /Strict Mode/);
+    await runAndSettle(() => app.stores.focus.startSession(buildSessionOptions()));
+
+    await confirmPhrase();
+
+    expect(screen.getByText('Locked during your session')).toBeOnTheScreen();
+    expect(app.stores.blocker.getState().strictMode).toBe(true);
   });
 
   it('refuses a rule change', async () => {

@@ -2,6 +2,7 @@ import { ListRow } from '@Components/ListRow';
 import { ProgressBar } from '@Components/ProgressBar';
 import { Switch } from '@Components/Switch';
 import type { ThemeColors } from '@Constants/theme';
+import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { BlockRule } from '@Domain/Blocker/blockRule';
 import { MS_PER_MINUTE } from '@Domain/Time/units';
@@ -12,6 +13,7 @@ import { useNavigation } from '@react-navigation/native';
 import { describeRule } from '@Utils/describeBlocking';
 import { formatMinutes } from '@Utils/formatDuration';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 const WARNING_FRACTION = 0.75;
 
@@ -42,6 +44,13 @@ export function RuleRow({ rule, usedTodayMs, needsUsageAccess }: RuleRowProps): 
   const formatter = useTimeFormatter();
   const { saveRule } = useRuleActions();
   const label = useTargetLabelLookup()(rule.target);
+  const isUninstalled = useStore(
+    useStores().installedApps,
+    ({ status, appsByPackage }) =>
+      status === 'ready' &&
+      rule.target.type === 'app' &&
+      !appsByPackage.has(rule.target.packageName),
+  );
   const usedMinutes = Math.floor((usedTodayMs ?? 0) / MS_PER_MINUTE);
   const isUsageKnown = rule.enabled && !needsUsageAccess && usedTodayMs !== undefined;
   const usedFraction =
@@ -52,11 +61,12 @@ export function RuleRow({ rule, usedTodayMs, needsUsageAccess }: RuleRowProps): 
     formatter,
     isUsageKnown ? (limitMinutes) => describeAllowance(usedMinutes, limitMinutes) : undefined,
   );
+  const notes = [needsUsageAccess && 'Needs usage access', isUninstalled && 'Not installed'];
 
   return (
     <ListRow
       title={label}
-      subtitle={needsUsageAccess ? `${description} · Needs usage access` : description}
+      subtitle={[description, ...notes].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('RuleEditor', { ruleId: rule.id })}
       control={
         <Switch

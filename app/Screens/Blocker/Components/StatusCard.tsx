@@ -8,8 +8,10 @@ import { SPACING } from '@Constants/layout';
 import { getToneColor, type Tone } from '@Constants/theme';
 import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
+import { isProtectedTask } from '@Domain/Blocker/protectedTask';
 import type { Instant } from '@Domain/Time/instant';
 import { useStoppedOpenCounts } from '@Hooks/Insights/useUsageHistory';
+import { useTasksOnDate } from '@Hooks/Planner/useTasks';
 import { useToday } from '@Hooks/useClock';
 import { usePermissionState } from '@Hooks/usePermissionState';
 import { useNavigation } from '@react-navigation/native';
@@ -109,9 +111,20 @@ function ActiveStatus(): ReactElement {
   );
 }
 
+/** A session and a protected task block short videos even when there is no rule. */
+function useIsBlockerInUse(): boolean {
+  const { blocker, blockRules, focus } = useStores();
+  const hasRules = useStore(blockRules, (rules) => rules.length > 0);
+  const hasSession = useStore(focus, (phase) => phase.type === 'session');
+  const hasProtectedTask = useTasksOnDate(useToday()).some(isProtectedTask);
+  const strictMode = useStore(blocker, (state) => state.strictMode);
+  return hasRules || hasSession || hasProtectedTask || strictMode;
+}
+
 export function StatusCard(): ReactElement | null {
   const detectionState = usePermissionState('accessibility');
   const pausedUntil = useStore(useStores().blocker, (state) => state.pausedUntil);
+  const isInUse = useIsBlockerInUse();
 
   if (detectionState === null) {
     return null;
@@ -119,7 +132,10 @@ export function StatusCard(): ReactElement | null {
   if (detectionState !== 'granted') {
     return <InactiveStatus isRevoked={detectionState === 'revoked'} />;
   }
-  return pausedUntil === null ? <ActiveStatus /> : <PausedStatus deadline={pausedUntil} />;
+  if (pausedUntil !== null) {
+    return <PausedStatus deadline={pausedUntil} />;
+  }
+  return isInUse ? <ActiveStatus /> : null;
 }
 
 const styles = StyleSheet.create({

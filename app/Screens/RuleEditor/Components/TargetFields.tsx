@@ -5,7 +5,7 @@ import { ListRow } from '@Components/ListRow';
 import { SectionHeader } from '@Components/SectionHeader';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import type { ShortFormSurface } from '@Domain/Blocker/blockPolicy';
-import { useAppLabel } from '@Hooks/Launcher/useAppLabel';
+import { useTargetLabelLookup } from '@Hooks/Blocker/useTargetLabelLookup';
 import { SURFACE_LABELS } from '@Utils/describeBlocking';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { type ReactElement, useState } from 'react';
@@ -34,7 +34,7 @@ const SURFACE_OPTIONS: { surface: ShortFormSurface; title: string; subtitle: str
 
 export function TargetFields({ values, errors, setField }: RuleFields): ReactElement {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const appLabel = useAppLabel(values.packageName);
+  const appLabel = useTargetLabelLookup()({ type: 'app', packageName: values.packageName });
 
   return (
     <>
