@@ -7,7 +7,7 @@ import BottomSheet, {
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeOut, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
@@ -16,6 +16,7 @@ import { Text } from './Text';
 
 const MAX_WIDTH = 560;
 const ANIMATION_CONFIG = { duration: DURATION_MS.long };
+const CLOSED_INDEX = -1;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export interface SheetProps {
@@ -85,6 +86,10 @@ function SheetLayer({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, animatedIndex.get() - CLOSED_INDEX),
+  }));
   const content = (
     <>
       {title ? <SheetHeader title={title} subtitle={subtitle} action={action} /> : null}
@@ -95,8 +100,11 @@ function SheetLayer({
   return (
     <>
       <Animated.View
-        entering={FadeIn.duration(DURATION_MS.medium)}
-        style={[StyleSheet.absoluteFill, isBackdropDimmed && { backgroundColor: colors.backdrop }]}
+        style={[
+          StyleSheet.absoluteFill,
+          isBackdropDimmed && { backgroundColor: colors.backdrop },
+          backdropStyle,
+        ]}
       >
         <Pressable
           role="button"
@@ -112,6 +120,7 @@ function SheetLayer({
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
+            animatedIndex={animatedIndex}
             animationConfigs={ANIMATION_CONFIG}
             backgroundComponent={SheetBackground}
             handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textSecondary }]}
