@@ -5,8 +5,8 @@ import type { IsoDate } from '@Domain/Time/types';
 import type { AppStores } from '@Stores/createAppStores';
 
 /**
- * Handles a reminder's Done action. A notification cannot ask for the confirmation phrase, so in
- * Strict Mode a protected task in progress is left unchanged.
+ * Handles a reminder's Done action. A protected task's reminder has none, but a task can become
+ * protected after delivery, and a notification cannot ask for the confirmation phrase.
  */
 export function completeRemindedTask(stores: AppStores, taskId: string, taskDate: IsoDate): void {
   const { tasks, blocker, blockRules, blockProfiles } = stores;

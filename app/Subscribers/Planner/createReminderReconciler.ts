@@ -1,3 +1,4 @@
+import { isProtectedTask } from '@Domain/Blocker/protectedTask';
 import { CATEGORY_LABELS } from '@Domain/Planner/category';
 import {
   listTasksToRemind,
@@ -5,7 +6,7 @@ import {
   type TaskWithReminder,
 } from '@Domain/Planner/reminders';
 import { getEndMinute, type Task } from '@Domain/Planner/task';
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@Domain/Time/units';
+import { MS_PER_MINUTE } from '@Domain/Time/units';
 import type { Reminder } from '@Services/Notifications/NotificationService';
 import type { AppStores } from '@Stores/createAppStores';
 import type { AppRuntime } from '@Subscribers/AppRuntime';
@@ -18,6 +19,7 @@ function isSameReminder(first: Reminder, second: Reminder | undefined): boolean 
   return (
     first.triggerEpochMs === second?.triggerEpochMs &&
     first.isExact === second.isExact &&
+    first.hasDoneAction === second.hasDoneAction &&
     first.title === second.title &&
     first.body === second.body
   );
@@ -48,12 +50,13 @@ function listExpectedReminders(
 
   const createReminder = (task: TaskWithReminder): Reminder => {
     const { id, date, startMinute, reminderOffsetMinutes } = task;
-    const day = reminderOffsetMinutes === MINUTES_PER_DAY ? 'Tomorrow, ' : '';
+    const day = reminderOffsetMinutes > startMinute ? 'Tomorrow, ' : '';
     const times = formatter.formatTimeRange(startMinute, getEndMinute(task));
     return {
       id: `${date}/${id}`,
       triggerEpochMs: getStartEpochMs(task) - reminderOffsetMinutes * MS_PER_MINUTE,
       isExact,
+      hasDoneAction: !isProtectedTask(task),
       title: task.title,
       body: `${day}${times} · ${CATEGORY_LABELS[task.category]}`,
       taskId: id,

@@ -24,6 +24,7 @@ describe('reminder reconciliation', () => {
         body: '11:00 – 12:00 · Work',
         triggerEpochMs: Date.parse('2027-01-12T10:50+01:00'),
         isExact: true,
+        hasDoneAction: true,
       },
     ]);
   });
@@ -56,6 +57,14 @@ describe('reminder reconciliation', () => {
     });
 
     expect(listTriggers(app)).toEqual(['2027-01-12T23:55']);
+  });
+
+  it('says "Tomorrow" in a reminder that fires the day before', async () => {
+    const app = await startWithTasks([{ ...TASK, date: '2027-01-13', startMinute: 5 }]);
+
+    expect(app.device.notifications.listScheduled()).toMatchObject([
+      { body: 'Tomorrow, 00:05 – 01:05 · Work' },
+    ]);
   });
 
   it('schedules none for a reminder time that has passed', async () => {
@@ -166,11 +175,22 @@ describe("a reminder's Done action", () => {
     expect(app.stores.tasks.getTasksOnDate('2027-01-13')).toMatchObject([{ status: 'done' }]);
   });
 
+  it('is withdrawn when the task becomes protected', async () => {
+    const app = await startWithTasks([{ ...PROTECTED_TASK, blockProfileId: null }]);
+
+    storeTasks(app.stores, [PROTECTED_TASK]);
+    await flushPromises();
+
+    expect(app.device.notifications.listScheduled()).toMatchObject([{ hasDoneAction: false }]);
+  });
+
   it.each([
-    ['leaves a protected task in progress planned', '2027-01-12T11:30', 'planned'],
-    ['completes a protected task that has ended', '2027-01-12T12:00', 'done'],
-  ])('in Strict Mode %s', async (_, time, status) => {
-    const app = await startWithTasks([PROTECTED_TASK]);
+    ['leaves it planned while it is in progress', '2027-01-12T11:30', 'planned'],
+    ['completes it once it has ended', '2027-01-12T12:00', 'done'],
+  ])('for a task protected after delivery, in Strict Mode, %s', async (_, time, status) => {
+    const app = await startWithTasks([TASK]);
+    await app.advanceTo('2027-01-12T10:55');
+    storeTasks(app.stores, [PROTECTED_TASK]);
     app.stores.blocker.setStrictMode(true);
 
     await pressDoneAt(app, time);
