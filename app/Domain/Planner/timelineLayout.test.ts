@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { compareByStart } from './task';
 import { getMinuteAtOffset, getOffsetAtMinute, layOutTimeline } from './timelineLayout';
 
-const METRICS = { hourHeight: 72, rowHeight: 36 };
+const METRICS = { hourHeight: 72, rowHeight: 36, rowSpacing: 50 };
 
 const layOut = (...overrides) => layOutTimeline(overrides.map(buildTask), METRICS).blocks;
 
@@ -40,7 +40,24 @@ describe('layOutTimeline', () => {
   });
 
   it('gives each of four simultaneous tasks a row', () => {
-    expect(layOut({}, {}, {}, {}).map((block) => block.top)).toEqual([792, 828, 864, 900]);
+    expect(layOut({}, {}, {}, {}).map((block) => block.top)).toEqual([792, 842, 892, 942]);
+  });
+
+  it('stretches a half-hour task that the next one follows at once', () => {
+    const [first] = layOut({ startMinute: 540, durationMinutes: 30 }, { startMinute: 570 });
+
+    expect(first.height).toBe(50);
+  });
+
+  it('starts each block at least the row spacing below the previous one', () => {
+    fc.assert(
+      fc.property(tasksArbitrary, (tasks) => {
+        const { blocks } = layOutTimeline([...tasks].sort(compareByStart), METRICS);
+
+        const gaps = blocks.slice(1).map((block, index) => block.top - blocks[index].top);
+        expect(gaps.filter((gap) => gap < 49.99)).toEqual([]);
+      }),
+    );
   });
 
   it('leaves the first row of every block uncovered', () => {

@@ -10,6 +10,8 @@ export interface TimelineMetrics {
   hourHeight: number;
   /** The height that one line of a block needs. */
   rowHeight: number;
+  /** The least distance between the tops of two blocks. Defaults to `rowHeight`. */
+  rowSpacing?: number;
 }
 
 /** A piecewise-linear map: `minutes[i]` is drawn at `offsets[i]`. Both lists increase strictly. */
@@ -57,25 +59,29 @@ export function getMinuteAtOffset(scale: TimeScale, offset: number): number {
   return interpolate(offset, scale.offsets, scale.minutes);
 }
 
-/** Time is stretched only where that is needed to give each task's first line a row of its own. */
-function createTimeScale(tasks: readonly Task[], metrics: TimelineMetrics): TimeScale {
+/** Time is stretched only where that is needed to give each task a row of its own. */
+function createTimeScale(tasks: readonly Task[], metrics: Required<TimelineMetrics>): TimeScale {
   const hourMinutes = Array.from(
     { length: MINUTES_PER_DAY / MINUTES_PER_HOUR + 1 },
     (_, hour) => hour * MINUTES_PER_HOUR,
   );
   const taskMinutes = tasks.flatMap((task) => [task.startMinute, getEndMinute(task)]);
-  const minutes = [...new Set([...hourMinutes, ...taskMinutes])].sort((a, b) => a - b);
+  const minutes = [...new Set([...hourMinutes, ...taskMinutes])].sort(
+    (first, second) => first - second,
+  );
 
   const offsets: number[] = [];
   let previous = { minute: 0, offset: 0 };
-  let rowsBottom = 0;
+  let lastBlockTop = -Infinity;
   for (const minute of minutes) {
     const linearOffset =
       previous.offset + ((minute - previous.minute) * metrics.hourHeight) / MINUTES_PER_HOUR;
     const startCount = tasks.filter((task) => task.startMinute === minute).length;
-    const isTaskEdge = taskMinutes.includes(minute);
-    const offset = isTaskEdge ? Math.max(linearOffset, rowsBottom) : linearOffset;
-    rowsBottom = Math.max(rowsBottom, offset + startCount * metrics.rowHeight);
+    const minOffset = lastBlockTop + (startCount > 0 ? metrics.rowSpacing : metrics.rowHeight);
+    const offset = taskMinutes.includes(minute) ? Math.max(linearOffset, minOffset) : linearOffset;
+    if (startCount > 0) {
+      lastBlockTop = offset + (startCount - 1) * metrics.rowSpacing;
+    }
     offsets.push(offset);
     previous = { minute, offset };
   }
@@ -96,7 +102,7 @@ function groupOverlappingTasks(tasks: readonly Task[]): Task[][] {
   return groups;
 }
 
-function layOutGroup(tasks: Task[], scale: TimeScale, rowHeight: number): BlockLayout[] {
+function layOutGroup(tasks: Task[], scale: TimeScale, rowSpacing: number): BlockLayout[] {
   const rows: { task: Task; top: number; depth: number; isOverlapping: boolean }[] = [];
   for (const task of tasks) {
     const runningRows = rows.filter((row) => getEndMinute(row.task) > task.startMinute);
@@ -105,7 +111,7 @@ function layOutGroup(tasks: Task[], scale: TimeScale, rowHeight: number): BlockL
     ).length;
     rows.push({
       task,
-      top: getOffsetAtMinute(scale, task.startMinute) + simultaneousCount * rowHeight,
+      top: getOffsetAtMinute(scale, task.startMinute) + simultaneousCount * rowSpacing,
       depth: Math.max(-1, ...runningRows.map((row) => row.depth)) + 1,
       isOverlapping: occupiesTime(task) && runningRows.some((row) => occupiesTime(row.task)),
     });
@@ -127,9 +133,10 @@ function layOutGroup(tasks: Task[], scale: TimeScale, rowHeight: number): BlockL
 
 /** Lays out one day's `tasks`, which are in start order, in a single lane. */
 export function layOutTimeline(tasks: readonly Task[], metrics: TimelineMetrics): TimelineLayout {
-  const scale = createTimeScale(tasks, metrics);
+  const { rowSpacing = metrics.rowHeight } = metrics;
+  const scale = createTimeScale(tasks, { ...metrics, rowSpacing });
   const blocks = groupOverlappingTasks(tasks).flatMap((group) =>
-    layOutGroup(group, scale, metrics.rowHeight),
+    layOutGroup(group, scale, rowSpacing),
   );
   return { scale, blocks };
 }

@@ -20,6 +20,14 @@ describe('the Day view', () => {
     expect(screen.getByText('Tap the timeline to plan')).toBeOnTheScreen();
   });
 
+  it('starts a new task where the task before the tapped slot ends', async () => {
+    await renderPlan([buildTask({ durationMinutes: 75 })]);
+
+    await pressButton('Add a task at 12:15');
+
+    expect(screen.getByRole('button', { name: 'Start, 12:15' })).toBeOnTheScreen();
+  });
+
   it('moves the now line each minute', async () => {
     const app = await renderPlan();
 

@@ -1,6 +1,5 @@
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
-import { CategoryDot } from '@Components/CategoryDot';
 import { ListGroup } from '@Components/ListGroup';
 import { ListRow } from '@Components/ListRow';
 import { Sheet } from '@Components/Sheet';
@@ -8,6 +7,7 @@ import { Text } from '@Components/Text';
 import { SCREEN_MARGIN, SPACING } from '@Constants/layout';
 import { useStores } from '@Contexts/RuntimeContext';
 import { listLeftOverTasks, moveTasksToDate } from '@Domain/Planner/carryForward';
+import { CATEGORY_LABELS } from '@Domain/Planner/category';
 import type { Task } from '@Domain/Planner/task';
 import { updateTask } from '@Domain/Planner/taskChanges';
 import type { IsoDate } from '@Domain/Time/types';
@@ -71,8 +71,11 @@ function LeftOverSheet({ tasks, today, onClose }: LeftOverSheetProps): ReactElem
           <ListRow
             key={task.id}
             title={task.title}
-            subtitle={`${formatter.formatDate(task.date, 'short')} · ${formatMinutes(task.durationMinutes)}`}
-            leading={<CategoryDot category={task.category} />}
+            subtitle={[
+              formatter.formatDate(task.date, 'short'),
+              formatMinutes(task.durationMinutes),
+              CATEGORY_LABELS[task.category],
+            ].join(' · ')}
           >
             <View style={styles.actions}>
               <Button

@@ -50,8 +50,8 @@ export function TaskBlock({ block, drag, onAdjust }: TaskBlockProps): ReactEleme
   const color = isSkipped ? colors.textSecondary : categoryColors[task.category];
   const backgroundColor = isSkipped ? colors.surface : categoryFills[task.category];
   const restingBorderColor = colors.background;
-  const verticalSlop = Math.max(0, MIN_TOUCH_TARGET - height) / 2;
-  const hitSlop = { top: verticalSlop, bottom: verticalSlop };
+  // The layout keeps the space below a short block free of other blocks.
+  const hitSlop = { bottom: Math.max(0, MIN_TOUCH_TARGET - height) };
 
   const dragStyle = useAnimatedStyle(() => {
     const current = preview.get();

@@ -6,21 +6,21 @@ import { CATEGORY_LABELS } from '@Domain/Planner/category';
 import { getEndMinute } from '@Domain/Planner/task';
 import type { BlockLayout } from '@Domain/Planner/timelineLayout';
 import { useTimeFormatter } from '@Hooks/useTimeFormatter';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Shield from 'lucide-react-native/icons/shield';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listTaskMarks, type TaskMark, type TaskMarkType } from '../describeTask';
-import { useTimelineMetrics } from '../Hooks/useTimelineMetrics';
+import { TWO_LINE_HEIGHT, useTimelineMetrics } from '../Hooks/useTimelineMetrics';
 
 const MARK_ICONS: Record<TaskMarkType, IconSource> = {
   overlap: TriangleAlert,
   carried: CornerDownRight,
-  skipped: CircleSlash,
+  skipped: SkipForward,
   repeat: Repeat,
   protected: Shield,
 };
@@ -28,8 +28,6 @@ const MARK_ICONS: Record<TaskMarkType, IconSource> = {
 /** These marks are written out in place of the time range. The others are icons only. */
 const WRITTEN_MARK_TYPES: TaskMarkType[] = ['skipped', 'overlap', 'carried'];
 
-/** The height of one title line with the detail line, at a font scale of 1. */
-const TWO_LINE_HEIGHT = 50;
 const MAX_TITLE_LINE_COUNT = 3;
 
 export function TaskBlockText({
@@ -43,7 +41,7 @@ export function TaskBlockText({
   const formatter = useTimeFormatter();
   const { fontScale } = useTimelineMetrics();
   const marks = listTaskMarks(block, formatter);
-  const spareHeight = block.uncoveredHeight / fontScale - TWO_LINE_HEIGHT;
+  const spareHeight = Math.round(block.uncoveredHeight / fontScale) - TWO_LINE_HEIGHT;
   const extraLineCount = Math.max(0, Math.floor(spareHeight / TYPE_SCALE.body.lineHeight));
 
   const renderIcon = ({ type }: TaskMark): ReactElement => (

@@ -1,7 +1,7 @@
 import { EmptyState } from '@Components/EmptyState';
 import { ActualStrip } from '@Components/Insights/ActualStrip';
 import { Text } from '@Components/Text';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '@Constants/layout';
+import { SCREEN_MARGIN, SPACING } from '@Constants/layout';
 import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { DEFAULT_START_MINUTE } from '@Domain/Planner/taskForm';
@@ -33,9 +33,9 @@ function EmptyPrompt({ left, bottom }: { left: number; bottom: number }): ReactE
 
   return (
     <View style={[styles.prompt, { left, bottom }]}>
-      <View style={[styles.promptCard, { backgroundColor: colors.background }]}>
+      <View style={{ backgroundColor: colors.background }}>
         {isLandscape ? (
-          <Text variant="heading" style={styles.promptText}>
+          <Text variant="heading" align="center" style={styles.promptText}>
             {EMPTY_PROMPT}
           </Text>
         ) : (
@@ -94,10 +94,8 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     top: '25%',
     right: SCREEN_MARGIN,
-    alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  promptCard: { borderRadius: RADIUS.sheet },
   promptText: { padding: SPACING.md },
 });

@@ -2,9 +2,11 @@ import { Text } from '@Components/Text';
 import { RADIUS, SCREEN_MARGIN } from '@Constants/layout';
 import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
+import { DayOccupancy } from '@Domain/Planner/freeTime';
 import { getOffsetAtMinute, type TimeScale } from '@Domain/Planner/timelineLayout';
 import type { IsoDate } from '@Domain/Time/types';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@Domain/Time/units';
+import { useTasksOnDate } from '@Hooks/Planner/useTasks';
 import { useTimeFormatter } from '@Hooks/useTimeFormatter';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -13,20 +15,16 @@ import { useStore } from 'zustand';
 
 import { MAX_TIME_LABEL_SCALE, useTimelineMetrics } from '../Hooks/useTimelineMetrics';
 
-const SLOT_MINUTES = 30;
-const SLOT_START_MINUTES = Array.from(
-  { length: MINUTES_PER_DAY / SLOT_MINUTES },
-  (_, index) => index * SLOT_MINUTES,
-);
 const HOURS = Array.from({ length: MINUTES_PER_DAY / MINUTES_PER_HOUR + 1 }, (_, hour) => hour);
 const HOUR_ROW_HEIGHT = 20;
 
-/** The hour lines, and the half-hour slots whose tap starts a new task. */
+/** The hour lines, and the hour slots whose tap starts a new task at the first free minute. */
 export function TimelineGrid({ date, scale }: { date: IsoDate; scale: TimeScale }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const formatter = useTimeFormatter();
   const { gutterWidth } = useTimelineMetrics();
+  const occupancy = new DayOccupancy(useTasksOnDate(date));
   const hourUnderNowMarker = useStore(useStores().clock, (now) => {
     const hour = Math.round(now.minute / MINUTES_PER_HOUR);
     const distance =
@@ -53,16 +51,15 @@ export function TimelineGrid({ date, scale }: { date: IsoDate; scale: TimeScale 
           <View style={[styles.line, { backgroundColor: colors.divider }]} />
         </View>
       ))}
-      {SLOT_START_MINUTES.map((startMinute) => {
-        const top = getOffsetAtMinute(scale, startMinute);
-        const height = getOffsetAtMinute(scale, startMinute + SLOT_MINUTES) - top;
+      {HOURS.slice(0, -1).map((hour) => {
+        const startMinute = occupancy.findFreeMinuteInHour(hour);
+        const top = getOffsetAtMinute(scale, hour * MINUTES_PER_HOUR);
+        const height = getOffsetAtMinute(scale, (hour + 1) * MINUTES_PER_HOUR) - top;
         return (
           <Pressable
-            key={startMinute}
+            key={hour}
             role="button"
             aria-label={`Add a task at ${formatter.formatTime(startMinute)}`}
-            // A screen reader gets one stop an hour.
-            aria-hidden={startMinute % MINUTES_PER_HOUR !== 0}
             hitSlop={{ left: gutterWidth }}
             onPress={() => navigation.navigate('TaskEditor', { prefill: { date, startMinute } })}
             style={({ pressed }) => [

@@ -5,6 +5,8 @@ import { useWindowDimensions } from 'react-native';
 
 const HOUR_HEIGHT = 72;
 const ROW_HEIGHT = 36;
+/** The height of a title line with the detail line. It also exceeds the minimum touch target. */
+export const TWO_LINE_HEIGHT = 50;
 
 /** The time labels grow less than other text, to leave the lane its width. */
 export const MAX_TIME_LABEL_SCALE = 1.2;
@@ -25,6 +27,7 @@ export function useTimelineMetrics(): ScaledTimelineMetrics {
       fontScale,
       hourHeight: HOUR_HEIGHT * fontScale,
       rowHeight: ROW_HEIGHT * fontScale,
+      rowSpacing: TWO_LINE_HEIGHT * fontScale,
       gutterWidth: (uses24HourClock ? 72 : 80) * Math.min(fontScale, MAX_TIME_LABEL_SCALE),
     }),
     [fontScale, uses24HourClock],
