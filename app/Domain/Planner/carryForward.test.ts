@@ -9,7 +9,12 @@ import {
 import { buildTask } from '@test/factories/task';
 import fc from 'fast-check';
 
-import { carryForwardTasks, listLeftOverTasks, moveTasksToDate } from './carryForward';
+import {
+  carryForwardTasks,
+  listLeftOverTasks,
+  moveTasksToDate,
+  setTaskStatus,
+} from './carryForward';
 import { listTasksOnDate } from './plan';
 import { previewChange } from './planChange';
 import { deleteTask, updateTask } from './taskChanges';
@@ -111,6 +116,21 @@ describe('when the clock goes back', () => {
     const plan = previewChange(CARRIED_PLAN, deleteTask(listTasksOnDate(CARRIED_PLAN, MONDAY)[0]));
 
     expect(summarize(rollOver(plan, MONDAY))).toEqual(['2027-01-12 planned']);
+  });
+});
+
+describe('completing a carried original', () => {
+  const completeOriginal = (plan) =>
+    previewChange(plan, setTaskStatus(plan, listTasksOnDate(plan, MONDAY)[0], 'done', 3));
+
+  it('removes its unedited copy', () => {
+    expect(summarize(completeOriginal(CARRIED_PLAN))).toEqual(['2027-01-11 done']);
+  });
+
+  it('keeps its edited copy', () => {
+    const plan = patchFirstTask(CARRIED_PLAN, TUESDAY, { notes: 'Edited' });
+
+    expect(summarize(completeOriginal(plan))).toEqual(['2027-01-11 done', '2027-01-12 planned']);
   });
 });
 

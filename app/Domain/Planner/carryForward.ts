@@ -5,9 +5,14 @@ import { DayOccupancy } from './freeTime';
 import { findTask, isTask, listTasksOnDate, type Plan } from './plan';
 import { createTaskWrite, type EntryWrite, type PlanChange, previewChange } from './planChange';
 import { compareByStart, type Task } from './task';
-import { updateTask } from './taskChanges';
+import { deleteTask, updateTask } from './taskChanges';
 
 const COPY_ID_SUFFIX = '.carried';
+
+/** A task and its carried copy have the same original id. */
+export function getOriginalId({ id }: Task): string {
+  return id.endsWith(COPY_ID_SUFFIX) ? id.slice(0, -COPY_ID_SUFFIX.length) : id;
+}
 
 function listUnfinishedTasks(plan: Plan, date: IsoDate): Task[] {
   return plan
@@ -49,7 +54,7 @@ function revertCarry(plan: Plan, copy: Task, nowMs: number): EntryWrite[] {
   if (!copy.isUneditedCopy || copy.carriedFromDate === null) {
     return [];
   }
-  const original = findTask(plan, copy.id.slice(0, -COPY_ID_SUFFIX.length), copy.carriedFromDate);
+  const original = findTask(plan, getOriginalId(copy), copy.carriedFromDate);
   if (original?.status !== 'skipped') {
     return [];
   }
@@ -117,6 +122,21 @@ export function findCarriedCopy(plan: Plan, original: Task): Task | null {
   return original.carriedToDate === null
     ? null
     : findTask(plan, original.id + COPY_ID_SUFFIX, original.carriedToDate);
+}
+
+/** Sets the status of `task`. Completing a carried original removes its unedited copy. */
+export function setTaskStatus(
+  plan: Plan,
+  task: Task,
+  status: Task['status'],
+  nowMs: number,
+): PlanChange {
+  const copy = findCarriedCopy(plan, task);
+  if (status !== 'done' || !copy?.isUneditedCopy) {
+    return updateTask(task, { status }, nowMs);
+  }
+  const completion = updateTask({ ...task, carriedToDate: null }, { status }, nowMs);
+  return { writes: [...deleteTask(copy).writes, ...completion.writes] };
 }
 
 /** Returns the tasks before `today` that are still planned and do not repeat, oldest first. */

@@ -47,6 +47,12 @@ describe('taskInputSchema', () => {
   it('trims the title', () => {
     expect(v.parse(taskInputSchema, buildTaskInput({ title: ' Gym ' })).title).toBe('Gym');
   });
+
+  it('joins the lines of a pasted title', () => {
+    const input = buildTaskInput({ title: 'Call\r\n\tthe bank\n' });
+
+    expect(v.parse(taskInputSchema, input).title).toBe('Call the bank');
+  });
 });
 
 describe('createTask', () => {

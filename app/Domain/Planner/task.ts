@@ -24,7 +24,7 @@ function createMinuteSchema(min: number, max: number): v.GenericSchema<number> {
 export const taskDetailEntries = {
   title: v.pipe(
     v.string(),
-    v.trim(),
+    v.transform((title) => title.trim().replace(/\s+/g, ' ')),
     v.nonEmpty('Give the task a title'),
     v.check(
       (title) => hasAtMostCodePoints(title, MAX_TITLE_LENGTH),

@@ -1,6 +1,6 @@
 import { useServices } from '@Contexts/RuntimeContext';
+import { setTaskStatus } from '@Domain/Planner/carryForward';
 import type { Task } from '@Domain/Planner/task';
-import { updateTask } from '@Domain/Planner/taskChanges';
 
 import { useChangePlan } from './useChangePlan';
 
@@ -11,8 +11,8 @@ export function useToggleTaskStatus(): (task: Task, status: 'done' | 'skipped') 
 
   return async (task, status) => {
     const nextStatus = task.status === status ? 'planned' : status;
-    const isStored = await changePlan((_, { nowMs }) =>
-      updateTask(task, { status: nextStatus }, nowMs),
+    const isStored = await changePlan((plan, { nowMs }) =>
+      setTaskStatus(plan, task, nextStatus, nowMs),
     );
     if (isStored && nextStatus === 'done') {
       haptics.play('success');

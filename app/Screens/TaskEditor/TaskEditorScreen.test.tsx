@@ -44,6 +44,16 @@ describe('a new task', () => {
     expect(screen.getByText('Ends after midnight')).toBeOnTheScreen();
   });
 
+  it('says why Save is refused, since the end-time error may be scrolled out of view', async () => {
+    const app = await openNewTask();
+    await enterTitle('Read');
+    await pickStart(app, 1410);
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/^A task must end by midnight/)).toBeOnTheScreen();
+  });
+
   it('lasts 24 hours when it starts and ends at 00:00', async () => {
     const app = await openNewTask();
     await enterTitle('Conference');
@@ -81,7 +91,7 @@ describe('a new task', () => {
   it('names the task that it overlaps', async () => {
     await renderPlan([buildTask()], { route: ['TaskEditor', { prefill: { startMinute: 690 } }] });
 
-    expect(screen.getByText('Overlaps Design review, 11:00 – 12:00')).toBeOnTheScreen();
+    expect(screen.getByText('Overlaps “Design review” at 11:00 – 12:00')).toBeOnTheScreen();
   });
 
   it('shows a banner until notifications are allowed', async () => {

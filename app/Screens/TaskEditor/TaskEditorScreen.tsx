@@ -2,21 +2,18 @@ import { BackHeader } from '@Components/BackHeader';
 import { EmptyState } from '@Components/EmptyState';
 import { ScrollScreen } from '@Components/Screen';
 import type { IsoDate } from '@Domain/Time/types';
-import { useTasksOnDate } from '@Hooks/Planner/useTasks';
 import { useRouteParams } from '@Hooks/useRouteParams';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { TaskForm } from './Components/TaskForm';
+import { useEditedTask } from './Hooks/useEditedTask';
 
 function StoredTaskEditor({ taskId, date }: { taskId: string; date: IsoDate }): ReactElement {
   const navigation = useNavigation();
-  const currentTask = useTasksOnDate(date).find(({ id }) => id === taskId);
-  // The form stays on screen while it closes after a deletion or a move to another date.
-  const [initialTask] = useState(currentTask);
-  const task = currentTask ?? initialTask;
+  const task = useEditedTask(taskId, date);
 
-  if (task !== undefined) {
+  if (task !== null) {
     return <TaskForm task={task} prefill={{}} />;
   }
   return (

@@ -38,6 +38,16 @@ describe('a half-written task', () => {
     expect(screen.getByRole('button', { name: 'Start, 15:00' })).toBeOnTheScreen();
   });
 
+  it('moves to today when its date has passed', async () => {
+    const app = await startDraft();
+    await app.pressHome();
+    await app.advanceTo('2027-01-15T09:00');
+
+    await app.navigate('TaskEditor');
+
+    expect(screen.getByRole('button', { name: 'Date, Fri 15 Jan' })).toBeOnTheScreen();
+  });
+
   it('outlives a dictated task', async () => {
     const app = await startDraft();
     await app.restart(['TaskEditor', { prefill: { title: 'Gym' } }]);

@@ -7,7 +7,7 @@ const MAX_DRAFT_COUNT = 10;
 
 const taskDraftSchema = v.object({
   id: v.string(),
-  /** The id of the edited task; null for a new task. */
+  /** The original id of the edited task, which its carried copy shares; null for a new task. */
   taskId: v.nullable(v.string()),
   /** All fields of a new task, or the changed fields of an edited one. The texts may be invalid. */
   fields: v.partial(

@@ -23,8 +23,12 @@ export function OverlapNotice({ input, taskId }: OverlapNoticeProps): ReactEleme
   const detail =
     laterTasks.length > 0
       ? ` and ${laterTasks.length} more`
-      : `, ${formatter.formatTimeRange(firstTask.startMinute, getEndMinute(firstTask))}`;
+      : ` at ${formatter.formatTimeRange(firstTask.startMinute, getEndMinute(firstTask))}`;
   return (
-    <Banner tone="warning" icon={TriangleAlert} message={`Overlaps ${firstTask.title}${detail}`} />
+    <Banner
+      tone="warning"
+      icon={TriangleAlert}
+      message={`Overlaps “${firstTask.title}”${detail}`}
+    />
   );
 }

@@ -10,6 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { FieldProps } from './fieldProps';
 
@@ -20,6 +21,11 @@ export function ProtectionField({ input, color, onChange }: FieldProps): ReactEl
   const isProtected = input.blockProfileId !== null;
   const profile = useBlockProfile(input.blockProfileId ?? DEFAULT_PROFILE_ID);
   const canBlock = (usePermissionState('accessibility') ?? 'granted') === 'granted';
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerVisible(true);
+  }
 
   return (
     <>
@@ -32,13 +38,7 @@ export function ProtectionField({ input, color, onChange }: FieldProps): ReactEl
           value={isProtected}
           onChange={(isOn) => onChange({ blockProfileId: isOn ? DEFAULT_PROFILE_ID : null })}
         />
-        {isProtected && (
-          <ListRow
-            title="Block profile"
-            value={profile.name}
-            onPress={() => setIsPickerVisible(true)}
-          />
-        )}
+        {isProtected && <ListRow title="Block profile" value={profile.name} onPress={openPicker} />}
       </ListGroup>
       {isProtected && !canBlock && (
         <Banner

@@ -12,6 +12,7 @@ import { formatCount } from '@Utils/formatCount';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { FieldProps } from './fieldProps';
@@ -74,6 +75,11 @@ export function ReminderField({ input, color, onChange }: FieldProps): ReactElem
         now.minute,
   );
 
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
   return (
     <>
       <ListGroup>
@@ -83,7 +89,7 @@ export function ReminderField({ input, color, onChange }: FieldProps): ReactElem
           title="Reminder"
           subtitle={hasPassed ? 'That time has passed' : undefined}
           value={formatReminderOffset(reminderOffsetMinutes)}
-          onPress={() => setIsSheetVisible(true)}
+          onPress={openSheet}
         />
       </ListGroup>
       <PermissionBanner hasReminder={reminderOffsetMinutes !== null} />

@@ -1,7 +1,7 @@
 import { SectionHeader } from '@Components/SectionHeader';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SPACING } from '@Constants/layout';
+import { MIN_TOUCH_TARGET, RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { findNextOccurrence } from '@Domain/Planner/series';
 import { listWeekdays } from '@Domain/Time/period';
@@ -12,6 +12,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FieldProps } from './fieldProps';
+
+const DAY_SIZE = 42;
+const HIT_SLOP = (MIN_TOUCH_TARGET - DAY_SIZE) / 2;
 
 export function RepeatField({ input, color, onChange }: FieldProps): ReactElement {
   const { colors } = useTheme();
@@ -34,7 +37,7 @@ export function RepeatField({ input, color, onChange }: FieldProps): ReactElemen
         title="Repeat weekly"
         detail={startsLater ? `Next on ${formatter.formatDate(firstDate, 'short')}` : undefined}
       />
-      <View style={styles.row}>
+      <View hitSlop={HIT_SLOP} style={styles.row}>
         {listWeekdays(formatter.firstWeekday).map((weekday) => {
           const isSelected = repeatWeekdays.includes(weekday);
           return (
@@ -44,13 +47,12 @@ export function RepeatField({ input, color, onChange }: FieldProps): ReactElemen
               aria-label={formatWeekdayName(weekday, 'long')}
               aria-checked={isSelected}
               onPress={() => toggleWeekday(weekday)}
-              style={styles.target}
+              hitSlop={HIT_SLOP}
+              style={[styles.day, { backgroundColor: isSelected ? color : colors.surface }]}
             >
-              <View style={[styles.day, { backgroundColor: isSelected ? color : colors.surface }]}>
-                <Text weight="medium" color={isSelected ? colors.background : colors.text}>
-                  {formatWeekdayName(weekday, 'narrow')}
-                </Text>
-              </View>
+              <Text weight="medium" color={isSelected ? colors.background : colors.text}>
+                {formatWeekdayName(weekday, 'narrow')}
+              </Text>
             </Touchable>
           );
         })}
@@ -60,14 +62,6 @@ export function RepeatField({ input, color, onChange }: FieldProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  // The negative margin cancels the part of the outer targets that is outside their circles.
-  row: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -SPACING.xs },
-  target: { flex: 1, alignItems: 'center' },
-  day: {
-    width: 42,
-    height: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-  },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  day: { minWidth: DAY_SIZE, minHeight: DAY_SIZE, alignItems: 'center', borderRadius: RADIUS.full },
 });

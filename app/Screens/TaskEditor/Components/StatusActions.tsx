@@ -7,8 +7,8 @@ import { useToggleTaskStatus } from '@Hooks/Planner/useToggleTaskStatus';
 import { useTimeFormatter } from '@Hooks/useTimeFormatter';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -49,7 +49,7 @@ export function StatusActions({ task, color }: { task: Task; color: string }): R
         />
         <Chip
           role="checkbox"
-          icon={CircleSlash}
+          icon={SkipForward}
           label={task.status === 'skipped' ? 'Skipped' : 'Skip'}
           color={color}
           isSelected={task.status === 'skipped'}

@@ -4,13 +4,14 @@ import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
 import { FormScreen } from '@Components/Screen';
 import { TextField } from '@Components/TextField';
+import { showToast } from '@Components/Toast/showToast';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { Task, TaskInput } from '@Domain/Planner/task';
 import { useDiscardGuard } from '@Hooks/useDiscardGuard';
 import History from 'lucide-react-native/icons/history';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useRef } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, type FieldErrors } from 'react-hook-form';
 
 import { useTaskActions } from '../Hooks/useTaskActions';
 import { useTaskForm } from '../Hooks/useTaskForm';
@@ -27,6 +28,13 @@ interface TaskFormProps {
   /** Null for a new task. */
   task: Task | null;
   prefill: Partial<TaskInput>;
+}
+
+/** An invalid text field takes the focus, which scrolls to it. The duration cannot. */
+function announceDurationError(errors: FieldErrors<TaskInput>): void {
+  if (errors.durationMinutes && !errors.title) {
+    showToast('A task must end by midnight. Shorten it or start earlier.', { isError: true });
+  }
 }
 
 export function TaskForm({ task, prefill }: TaskFormProps): ReactElement {
@@ -75,7 +83,13 @@ export function TaskForm({ task, prefill }: TaskFormProps): ReactElement {
           )}
         </BackHeader>
       }
-      footer={<Button label="Save" color={color} onPress={() => form.handleSubmit(saveInput)()} />}
+      footer={
+        <Button
+          label="Save"
+          color={color}
+          onPress={() => form.handleSubmit(saveInput, announceDurationError)()}
+        />
+      }
     >
       {isRestored && (
         <Banner

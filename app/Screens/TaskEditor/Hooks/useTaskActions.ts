@@ -49,8 +49,8 @@ export function useTaskActions(): TaskActions {
 
   async function saveTask(task: Task, input: TaskInput): Promise<boolean> {
     const scope = await chooseEditScope(task, input);
-    const message =
-      input.date === task.date ? 'Saved' : `Moved to ${formatter.formatDate(input.date, 'short')}`;
+    const isMoved = scope === 'single' && input.date !== task.date;
+    const message = isMoved ? `Moved to ${formatter.formatDate(input.date, 'short')}` : 'Saved';
     return (
       scope !== null &&
       changePlan((plan, context) => editTask(plan, task, input, scope, context), message)

@@ -1,4 +1,5 @@
 import { useServices, useStores } from '@Contexts/RuntimeContext';
+import { getOriginalId } from '@Domain/Planner/carryForward';
 import { type Task, type TaskInput, taskInputSchema, toTaskInput } from '@Domain/Planner/task';
 import { createInitialInput, getChangedFields } from '@Domain/Planner/taskForm';
 import { valibotResolver } from '@hookform/resolvers/valibot';
@@ -30,16 +31,18 @@ function getFormStart(
 ): FormStart {
   if (task !== null) {
     const baseline = toTaskInput(task);
-    const draft = stores.taskDrafts.findLatest(task.id);
+    const draft = stores.taskDrafts.findLatest(getOriginalId(task));
     return { baseline, initialInput: { ...baseline, ...draft?.fields }, draft };
   }
-  const input = createInitialInput(prefill, stores.tasks.getTasksOnDate, stores.clock.getState());
+  const now = stores.clock.getState();
+  const input = createInitialInput(prefill, stores.tasks.getTasksOnDate, now);
   // A dictated task is unsaved text itself, and leaves an earlier draft for the next time.
   const draft = input.title === '' ? stores.taskDrafts.findLatest(null) : null;
-  const tappedSlot = prefill.startMinute === undefined ? {} : prefill;
+  const restoredInput = { ...input, ...draft?.fields };
+  const date = restoredInput.date < now.date ? now.date : restoredInput.date;
   return {
     baseline: { ...input, title: '' },
-    initialInput: draft === null ? input : { ...input, ...draft.fields, ...tappedSlot },
+    initialInput: draft === null ? input : { ...restoredInput, date, ...prefill },
     draft,
   };
 }
@@ -59,7 +62,7 @@ export function useTaskForm(task: Task | null, prefill: Partial<TaskInput>): Tas
   const { ids } = useServices();
   const navigation = useNavigation();
   const { taskDrafts } = stores;
-  const taskId = task?.id ?? null;
+  const taskId = task && getOriginalId(task);
 
   const [{ baseline, initialInput, draft }] = useState(() => getFormStart(stores, task, prefill));
   const [draftId] = useState(() => draft?.id ?? ids.createId());
