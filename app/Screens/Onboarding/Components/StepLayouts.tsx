@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.md,
   },
-  picture: { flex: 1, minHeight: 160, justifyContent: 'center' },
+  picture: { flex: 1, minHeight: 192, justifyContent: 'center' },
   pictureTitle: { marginBottom: SPACING.md },
   pictureMessage: { lineHeight: 24 },
   pickerStep: { flex: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
