@@ -77,7 +77,9 @@ export function SendPlanToPartner({
         <ListRow
           icon={UserPlus}
           title="Send to a partner"
-          subtitle="Add a partner in Social first"
+          subtitle={
+            overview === null ? 'Your partners haven’t loaded yet' : 'Add one in Social first'
+          }
           onPress={() => navigation.navigate('Social')}
         />
       )}

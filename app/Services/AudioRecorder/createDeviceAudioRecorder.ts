@@ -31,7 +31,9 @@ function deleteRecordings(): void {
 
 async function startRecording(maxDurationMs: number): Promise<Recording> {
   const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+  let isReleased = false;
   const discard = (): void => {
+    isReleased = true;
     recorder.release();
     deleteRecordings();
   };
@@ -47,6 +49,10 @@ async function startRecording(maxDurationMs: number): Promise<Recording> {
 
   return {
     getStatus: () => {
+      // The meter can sample once more before it unmounts, and a released recorder throws.
+      if (isReleased) {
+        return { durationMs: 0, level: 0 };
+      }
       const { durationMillis, metering = SILENCE_DBFS } = recorder.getStatus();
       return { durationMs: durationMillis, level: Math.max(0, 1 - metering / SILENCE_DBFS) };
     },

@@ -39,7 +39,7 @@ export function LeaderboardRow({
           >
             {name}
           </Text>
-          <Text variant="detail" tone="secondary">
+          <Text variant="detail" tone="secondary" style={styles.total}>
             {total}
           </Text>
         </View>
@@ -71,4 +71,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   name: { flexShrink: 1 },
+  total: { flexShrink: 0 },
 });

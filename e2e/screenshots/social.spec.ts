@@ -1,0 +1,162 @@
+import type { Page } from '@playwright/test';
+
+import {
+  addSharingUser,
+  buildFocusSession,
+  buildSharedTask,
+  createServerWithUsers,
+} from '../../test/factories/social';
+import type { FakeServer } from '../../test/FakeServer/FakeServer';
+import { captureScene } from '../support/captureScene';
+import { API_URL } from '../support/environment';
+import type { OpenOptions, Phone } from '../support/Phone';
+
+type Setup = ReturnType<typeof createServerWithUsers>;
+type Scene = Setup & { phone: Phone; page: Page };
+
+const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+const showTab = (page: Page, name: RegExp) => page.getByRole('radio', { name }).first().click();
+
+/** The scenes use the in-memory server, whose data does not depend on the real date. */
+async function routeToServer(page: Page, server: FakeServer): Promise<void> {
+  await page.routeWebSocket(/\/events$/, () => undefined);
+  await page.route(`${API_URL}/**`, async (route, request) => {
+    const init = { method: request.method(), headers: request.headers(), body: request.postData() };
+    const response = await server.fetch(new Request(request.url(), init));
+    await route.fulfill({ status: response.status, body: await response.text() });
+  });
+}
+
+function captureServerScene(
+  name: string,
+  options: OpenOptions,
+  arrange: (scene: Scene) => Promise<unknown>,
+) {
+  captureScene(name, options, async ({ phone, page }) => {
+    const setup = createServerWithUsers({ shareFocusTotals: true });
+    await routeToServer(page, setup.server);
+    await arrange({ ...setup, phone, page });
+  });
+}
+
+function addSampleData({ server, user, noor }: Setup): void {
+  const mateo = addSharingUser(server, 'Mateo', 130);
+  const ada = addSharingUser(server, 'Ada', 95);
+  const kenji = addSharingUser(server, 'Kenji', 50);
+  const tasks = [
+    buildSharedTask(),
+    buildSharedTask({ title: 'Lab meeting', category: 'WORK', startMinute: 690 }),
+    buildSharedTask({ title: 'Swim', category: 'GENERAL', startMinute: 1080, durationMinutes: 45 }),
+  ];
+  server.addGroup('Thesis club', [user, noor, mateo, ada, kenji], 'K7M2QX');
+  server.addGroup('Early risers', [ada, user]);
+  server.addPartnership(user, noor);
+  server.addPartnership(mateo, user, 'pending');
+  server.addPlan({ owner: noor, recipient: user, date: '2027-01-13', tasks });
+  server.addPlan({ owner: user, recipient: noor, date: '2027-01-12', tasks });
+}
+
+async function signIn({ phone, server, user }: Scene): Promise<void> {
+  await phone.evaluate(
+    async ({ stores }, { email, code, sessions }) => {
+      stores.focus.history.save('2027-01-11', sessions);
+      await stores.socialSession.signIn(email, code);
+    },
+    {
+      email: user.email,
+      code: server.createSignInCode(user.email),
+      sessions: [120, 80].map(buildFocusSession),
+    },
+  );
+}
+
+const SOCIAL: OpenOptions = { route: ['Social'], dataSet: 'empty' };
+
+function captureSignedInScene(name: string, arrange: (scene: Scene) => Promise<unknown>): void {
+  captureServerScene(name, SOCIAL, async (scene) => {
+    addSampleData(scene);
+    await signIn(scene);
+    await scene.page.getByLabel('Rank 2, You').waitFor();
+    await arrange(scene);
+  });
+}
+
+async function submitEmail({ page }: Scene): Promise<void> {
+  await page.getByRole('textbox').fill('lena@example.com');
+  await press(page, 'Send code');
+}
+
+async function submitCode({ page, server }: Scene): Promise<void> {
+  const codeField = page.getByRole('textbox', { name: 'Code' });
+  await codeField.waitFor();
+  await codeField.fill(server.signInCodesByEmail.get('lena@example.com')!);
+  await press(page, 'Verify code');
+}
+
+async function startRecording({ page }: Scene): Promise<void> {
+  await press(page, 'Add a task by voice');
+  await press(page, 'Continue');
+}
+
+captureScene('social-signed-out', SOCIAL);
+captureScene('sign-in-email', { route: ['SignIn'] });
+captureServerScene('sign-in-code', { route: ['SignIn'] }, async (scene) => {
+  await submitEmail(scene);
+  await scene.page.getByRole('textbox', { name: 'Code' }).fill('123456');
+  await press(scene.page, 'Verify code');
+});
+captureServerScene('sign-in-sharing', { route: ['SignIn'] }, async (scene) => {
+  await submitEmail(scene);
+  await submitCode(scene);
+  await scene.page.getByRole('textbox', { name: 'Display name' }).fill('Lena');
+  await press(scene.page, 'Continue');
+});
+
+captureServerScene('social-empty', SOCIAL, signIn);
+captureServerScene('social-loading', SOCIAL, (scene) => {
+  scene.server.delay('listGroups');
+  return signIn(scene);
+});
+captureServerScene('social-error', SOCIAL, (scene) => {
+  scene.server.intercept('listGroups', () => new Response(null, { status: 502 }));
+  return signIn(scene);
+});
+captureServerScene('social-not-sharing', SOCIAL, (scene) => {
+  const { server, user, noor } = scene;
+  user.shareFocusTotals = false;
+  const members = ['Maximiliana Featherstonehaugh-Montgomery', 'ليلى', '王小明'].map((name) =>
+    addSharingUser(server, name, 725),
+  );
+  server.addGroup('The Tuesday and Thursday writing circle', [user, noor, ...members]);
+  return signIn(scene);
+});
+captureSignedInScene('social-leaderboard', async () => undefined);
+captureSignedInScene('social-offline', async ({ phone }) => {
+  await phone.setOnline(false);
+  await phone.advanceTime({ minutes: 40 });
+});
+captureSignedInScene('social-groups', ({ page }) => showTab(page, /^Groups/));
+captureSignedInScene('social-group', ({ phone, server }) =>
+  phone.navigate('Group', { groupId: server.groups[0].id }),
+);
+captureSignedInScene('social-partners', ({ page }) => showTab(page, /^Partners/));
+captureServerScene('social-partners-empty', SOCIAL, async (scene) => {
+  await signIn(scene);
+  await showTab(scene.page, /^Partners/);
+});
+captureSignedInScene('social-received-plan', async ({ page }) => {
+  await showTab(page, /^Partners/);
+  await press(page, /^From Noor/);
+});
+captureSignedInScene('social-account', ({ page }) => press(page, 'Account'));
+
+captureScene('voice-disclosure', { route: ['Plan'] }, ({ page }) =>
+  press(page, 'Add a task by voice'),
+);
+captureServerScene('voice-listening', { route: ['Plan'] }, startRecording);
+captureServerScene('voice-processing', { route: ['Plan'] }, async (scene) => {
+  scene.server.delay('parseVoiceTask');
+  await startRecording(scene);
+  await press(scene.page, 'Stop recording');
+});
