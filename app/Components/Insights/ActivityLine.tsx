@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 export type Activity = 'focus' | 'distraction';
 
-export const LINE_WIDTH = 4;
+const LINE_WIDTH = 4;
 
 const DOT_PATTERN = [0.1, 6];
 const KEY_HEIGHT = 17;

@@ -16,7 +16,7 @@ export interface ChartPoint {
   y: number;
 }
 
-export interface ChartGeometry {
+interface ChartGeometry {
   axisMaxMs: number;
   /** Runs of consecutive values. The line is broken between two runs. */
   runs: ChartPoint[][];

@@ -12,7 +12,7 @@ export interface TimeRange {
 export type LocalTimeConverter = (epochMs: number) => LocalTime;
 
 /** A range within one local hour. `date` and `minute` are the local time of `startMs`. */
-export type HourSlice = TimeRange & LocalTime;
+type HourSlice = TimeRange & LocalTime;
 
 /** Splits at each local hour, and so at local midnight, whatever the length of the day. */
 export function splitByLocalHour(range: TimeRange, toLocalTime: LocalTimeConverter): HourSlice[] {
