@@ -1,3 +1,4 @@
+import { createInstalledApp } from '@dev/Fakes/placeholderApps';
 import { EIGHT_APP_LABELS, getPinLabels, pinApps } from '@test/factories/launcher';
 import { getDimLayer, openHomeSettings, setSlider } from '@test/launcherInteractions';
 import { renderApp, runAndSettle } from '@test/renderApp';
@@ -107,6 +108,17 @@ describe('pinned apps', () => {
     await pressByRole('button', 'Unpin Phone');
 
     expect(getPinLabels(app)).toEqual(['Maps']);
+  });
+
+  it('pins the second app of a package in the picker', async () => {
+    const contacts = createInstalledApp('Contacts');
+    const dialer = { ...contacts, label: 'Phone', activityName: 'DialerActivity' };
+    const app = await renderSettings({ apps: [contacts, dialer] });
+    await pressByRole('button', 'Pinned apps');
+
+    await pressByRole('checkbox', 'Phone');
+
+    expect(getPinLabels(app)).toEqual(['Phone']);
   });
 
   it('refuses a ninth app in the picker', async () => {
