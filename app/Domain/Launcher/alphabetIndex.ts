@@ -1,6 +1,6 @@
 import { foldText } from './foldText';
 
-const LETTER_PATTERN = /^\p{L}/u;
+const LETTER_PATTERN = /\p{L}/u;
 const NON_LETTER_HEADING = '#';
 
 export interface AlphabetEntry {
@@ -10,9 +10,8 @@ export interface AlphabetEntry {
 }
 
 /** "É" is filed under "E", unless the locale treats it as its own letter, as Swedish does "Å". */
-function getHeading(label: string, collator: Intl.Collator): string {
-  const initial = LETTER_PATTERN.exec(label)?.[0];
-  if (initial === undefined) {
+function getHeading(initial: string, collator: Intl.Collator): string {
+  if (!LETTER_PATTERN.test(initial)) {
     return NON_LETTER_HEADING;
   }
   const baseLetter = foldText(initial);
@@ -26,8 +25,14 @@ export function buildAlphabetIndex(
 ): AlphabetEntry[] {
   const collator = new Intl.Collator(languageTag, { sensitivity: 'base' });
   const entries = new Map<string, AlphabetEntry>();
-  sortedLabels.forEach((label, rowIndex) => {
-    const heading = getHeading(label, collator);
+  const seenInitials = new Set<string>();
+  sortedLabels.forEach(([initial = ''], rowIndex) => {
+    // Hermes normalises and collates in Java, so each initial is resolved only once.
+    if (seenInitials.has(initial)) {
+      return;
+    }
+    seenInitials.add(initial);
+    const heading = getHeading(initial, collator);
     if (!entries.has(heading)) {
       entries.set(heading, { heading, rowIndex });
     }

@@ -33,6 +33,16 @@ describe('Home render count', () => {
     expect(listRenderedTexts()).toEqual(['10:13', 'Tuesday, 12 January']);
   });
 
+  it('renders nothing on a return from another app within the minute', async () => {
+    const app = await renderApp({ arrange: arrangeBusyHome });
+    await app.openApp('Mail');
+    textSpy.mockClear();
+
+    await app.pressHome();
+
+    expect(listRenderedTexts()).toEqual([]);
+  });
+
   it('renders only the countdown’s text each second of a session', async () => {
     const app = await renderApp({
       arrange: (context) => {

@@ -4,11 +4,16 @@ import {
   indexAppsByPackage,
   type LauncherApp,
 } from '@Domain/Launcher/launcherApp';
+import { getMsBetween, type Instant } from '@Domain/Time/instant';
+import { MS_PER_HOUR } from '@Domain/Time/units';
 import type { ReadonlyStore } from '@Stores/Database/storeTypes';
 import type { StoreDependencies } from '@Stores/storeDependencies';
 import { createStore } from 'zustand/vanilla';
 
 import type { LauncherPrefsStore } from './launcherPrefsStore';
+
+/** `onAppsChanged` keeps the listing current, so this only bounds the effect of a missed event. */
+const MAX_LISTING_AGE_MS = MS_PER_HOUR;
 
 interface InstalledAppState {
   /** `failed` only while no listing has succeeded; afterwards the last good listing stays. */
@@ -23,6 +28,8 @@ interface InstalledAppState {
 export interface InstalledAppStore extends ReadonlyStore<InstalledAppState> {
   /** Lists the apps again. Never rejects. */
   refresh(): Promise<void>;
+  /** True when the last attempt to list the apps failed, or is at least an hour old. */
+  isListingStale(): boolean;
   /** Rebuilds `apps` from the current renames, hidden apps and locale. */
   applyPreferences(): void;
 }
@@ -37,6 +44,7 @@ export function createInstalledAppStore(
     apps: [],
     appsByPackage: new Map(),
   }));
+  let listedAt: Instant | null = null;
 
   function setListing(listing: InstalledAppList): void {
     const apps = buildLauncherApps(listing.apps, {
@@ -54,13 +62,20 @@ export function createInstalledAppStore(
       const previousListing = store.getState().listing;
       // Every phone has launchable apps, so an empty listing is a failure too.
       if (listing === null || listing.apps.length === 0) {
+        listedAt = null;
         if (previousListing === null) {
           setState({ status: 'failed' });
         }
-      } else if (JSON.stringify(listing) !== JSON.stringify(previousListing)) {
+        return;
+      }
+      listedAt = services.clock.getInstant();
+      if (JSON.stringify(listing) !== JSON.stringify(previousListing)) {
         setListing(listing);
       }
     },
+    isListingStale: () =>
+      listedAt === null ||
+      getMsBetween(listedAt, services.clock.getInstant()) >= MAX_LISTING_AGE_MS,
     applyPreferences: () => {
       const { listing } = store.getState();
       if (listing !== null) {

@@ -120,6 +120,39 @@ describe('installed apps', () => {
   });
 });
 
+describe('a return to the launcher', () => {
+  async function countListingsOnReturn({ device, advanceTime }, absence) {
+    const listApps = jest.spyOn(device.installedApps, 'listApps');
+    listApps.mockClear();
+    device.lifecycle.pause();
+    await advanceTime(absence);
+    device.lifecycle.resume();
+    await flushPromises();
+    return listApps.mock.calls.length;
+  }
+
+  it('does not list the apps within an hour of the last listing', async () => {
+    const runtime = await createTestRuntime();
+
+    expect(await countListingsOnReturn(runtime, { minutes: 59 })).toBe(0);
+  });
+
+  it('lists the apps an hour after the last listing', async () => {
+    const runtime = await createTestRuntime();
+
+    expect(await countListingsOnReturn(runtime, { minutes: 60 })).toBe(1);
+  });
+
+  it('lists the apps when the last listing failed', async () => {
+    const runtime = await createTestRuntime();
+    const { device, stores } = runtime;
+    jest.spyOn(device.installedApps, 'listApps').mockRejectedValueOnce(new Error('Timeout'));
+    await stores.installedApps.refresh();
+
+    expect(await countListingsOnReturn(runtime, { minutes: 1 })).toBe(1);
+  });
+});
+
 describe('system widget ids', () => {
   it('releases the id of a removed widget', async () => {
     const { stores, device } = await createTestRuntime({ arrange: addForecastWidget });

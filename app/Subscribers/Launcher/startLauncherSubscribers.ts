@@ -16,7 +16,12 @@ function startAppSubscribers({ services, stores }: AppRuntime): Unsubscribe[] {
 
   return [
     services.installedApps.onAppsChanged(refreshApps),
-    services.lifecycle.onResume(refreshApps),
+    // A listing loads a label from every APK, which is too costly for each return to Home.
+    services.lifecycle.onResume(() => {
+      if (installedApps.isListingStale()) {
+        void refreshApps();
+      }
+    }),
     installedApps.subscribe(reconcilePrefs),
     launcherPrefs.pins.subscribe(reconcilePrefs),
     launcherPrefs.renames.subscribe(installedApps.applyPreferences),
