@@ -46,6 +46,16 @@ test.describe('Home gestures', () => {
   });
 });
 
+test('Home keeps its layout while Home Settings is open', async ({ phone, page }) => {
+  await phone.open({ dataSet: 'sample' });
+  const expectedBox = await getButton(page, 'Phone').boundingBox();
+
+  await phone.longPress({ x: 300, y: 60 });
+
+  await page.getByRole('heading', { name: 'Home look' }).waitFor();
+  expect(await getButton(page, 'Phone').boundingBox()).toEqual(expectedBox);
+});
+
 test('eight pins fit above the links on a small phone at the largest sizes', async ({
   phone,
   page,
@@ -83,6 +93,37 @@ test('an app pinned from the App List appears on Home', async ({ phone, page }) 
 
   await expect(page.getByRole('searchbox')).toBeHidden();
   await expect(getButton(page, 'Bank')).toBeVisible();
+});
+
+test('an app leaves the App List once its uninstall is confirmed', async ({ phone, page }) => {
+  await phone.open({ route: ['AppList'] });
+  await phone.longPress(getButton(page, 'Bank'));
+  await getButton(page, 'Uninstall').click();
+
+  await phone.answerSystemDialog('OK');
+
+  await expect(getButton(page, 'Books')).toBeVisible();
+  await expect(getButton(page, 'Bank')).toBeHidden();
+});
+
+test('a system widget is added once its binding is accepted', async ({ phone, page }) => {
+  await phone.open({ route: ['WidgetPanel'] });
+  await getButton(page, 'Add a widget').click();
+  await page.getByRole('button', { name: 'Forecast' }).click();
+
+  await phone.answerSystemDialog('Create');
+
+  await expect
+    .poll(() => phone.evaluate(({ stores }) => stores.widgets.getState()))
+    .toMatchObject([{ kind: 'system', label: 'Forecast' }]);
+});
+
+test('a swipe left on the Widget Panel returns to Home', async ({ phone, page }) => {
+  await phone.open({ dataSet: 'sample', route: ['WidgetPanel'] });
+
+  await phone.swipe('left', page.getByRole('img', { name: /^Analogue clock/ }));
+
+  await expect.poll(() => phone.getRouteName()).toBe('Home');
 });
 
 test('a widget dragged by its handle changes position', async ({ phone, page }) => {

@@ -58,6 +58,15 @@ captureScene('app-list-search', { route: ['AppList'] }, ({ page }) =>
   page.getByRole('searchbox').fill('ca'),
 );
 
+captureScene('app-list-long-labels', { route: ['AppList'] }, ({ phone }) =>
+  phone.evaluate(({ stores: { launcherPrefs }, device: { installedApps } }) => {
+    launcherPrefs.renameApp(installedApps.getApp('Feed'), 'A feed that takes up the whole evening');
+    launcherPrefs.renameApp(installedApps.getApp('Calendar'), 'All of the team’s shared calendars');
+    launcherPrefs.renameApp(installedApps.getApp('Maps'), '1 高德地图');
+    launcherPrefs.renameApp(installedApps.getApp('Books'), '2 كتبي المفضلة');
+  }),
+);
+
 captureScene('app-list-no-match', { route: ['AppList'] }, ({ page }) =>
   page.getByRole('searchbox').fill('xyz'),
 );

@@ -3,9 +3,11 @@ import { useServices, useStores } from '@Contexts/RuntimeContext';
 import { getAppKey } from '@Domain/Launcher/appReference';
 import type { AppIdentity } from '@Domain/Launcher/installedApp';
 import { findDelaySeconds } from '@Domain/Launcher/launchDelay';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
+
+import { useReturnHome } from './useReturnHome';
 
 export type LabelledApp = AppIdentity & { displayLabel: string };
 
@@ -21,17 +23,6 @@ export function useLaunchApp(): (app: LabelledApp) => Promise<boolean> {
       ),
     [installedApps],
   );
-}
-
-/** Returns a function that closes every screen above Home. */
-export function useReturnHome(): () => void {
-  const navigation = useNavigation();
-
-  return useCallback(() => {
-    if (navigation.canGoBack()) {
-      navigation.dispatch(StackActions.popToTop());
-    }
-  }, [navigation]);
 }
 
 /** Returns the function behind every way of opening an app: it applies the launch delay. */

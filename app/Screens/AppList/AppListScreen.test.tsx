@@ -46,6 +46,34 @@ describe('launching', () => {
   });
 });
 
+describe('closing', () => {
+  async function dragList({ startOffset, velocity }) {
+    const row = screen.getByRole('button', { name: 'Bank' });
+    fireEvent(row, 'scrollBeginDrag', { nativeEvent: { contentOffset: { y: startOffset } } });
+    const nativeEvent = { contentOffset: { y: 0 }, velocity: { y: velocity } };
+    await runAndSettle(() => fireEvent(row, 'scrollEndDrag', { nativeEvent }));
+  }
+
+  it('returns to Home on a swipe down at the top of the list', async () => {
+    const app = await renderAppList();
+
+    await dragList({ startOffset: 0, velocity: 1.5 });
+
+    expect(app.getRouteName()).toBe('Home');
+  });
+
+  it.each([
+    ['only scrolls the list to its top', { startOffset: 300, velocity: 1.5 }],
+    ['ends at rest', { startOffset: 0, velocity: 0 }],
+  ])('stays open after a drag that %s', async (_, drag) => {
+    const app = await renderAppList();
+
+    await dragList(drag);
+
+    expect(app.getRouteName()).toBe('AppList');
+  });
+});
+
 describe('search', () => {
   it('opens the first result on Enter', async () => {
     const app = await renderAppList();

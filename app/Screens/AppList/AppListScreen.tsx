@@ -8,6 +8,7 @@ import type { LauncherApp } from '@Domain/Launcher/launcherApp';
 import { useAppSearch } from '@Hooks/Launcher/useAppSearch';
 import { useAppStatuses } from '@Hooks/Launcher/useAppStatuses';
 import { useOpenApp } from '@Hooks/Launcher/useOpenApp';
+import { useReturnHome } from '@Hooks/Launcher/useReturnHome';
 import { useBottomClearance } from '@Hooks/useBottomClearance';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
@@ -20,6 +21,7 @@ import { AppListFooter } from './Components/AppListFooter';
 import { AppMenu, type AppMenuState } from './Components/AppMenu';
 import { AppRow } from './Components/AppRow';
 import { getStatusMark } from './getStatusMark';
+import { useSwipeDownAtTop } from './useSwipeDownAtTop';
 
 export function AppListScreen(): ReactElement {
   const { installedApps, clock } = useStores();
@@ -32,6 +34,7 @@ export function AppListScreen(): ReactElement {
   const listRef = useRef<FlashListRef<LauncherApp>>(null);
   const paddingBottom = useBottomClearance();
   const openApp = useOpenApp();
+  const swipeHandlers = useSwipeDownAtTop(useReturnHome());
 
   const apps = useMemo(() => allApps.filter((app) => !app.isHidden), [allApps]);
   const alphabetEntries = useMemo(() => {
@@ -78,6 +81,7 @@ export function AppListScreen(): ReactElement {
           onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
         >
           <FlashList
+            {...(isSearching ? null : swipeHandlers)}
             ref={listRef}
             data={results}
             keyExtractor={(app) => app.key}

@@ -130,7 +130,7 @@ describe('other actions', () => {
     expect(screen.getByLabelText('Video, Blocked')).toBeOnTheScreen();
   });
 
-  it.each(['Block', 'Set a limit', 'Uninstall'])(
+  it.each(['Block', 'Set a limit', 'Launch delay', 'Uninstall'])(
     'does not offer "%s" for the dialer',
     async (name) => {
       await renderAppList();

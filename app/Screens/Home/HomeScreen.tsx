@@ -66,7 +66,6 @@ export function HomeScreen(): ReactElement {
           {hasBanner && <DefaultHomeBanner />}
           <HomeLayout
             metrics={metrics}
-            isPreviewing={sheetName === 'settings'}
             clock={<HomeClock metrics={metrics} actions={actions} />}
             statusLines={<StatusLines status={status} metrics={metrics} />}
             pins={pinContent}

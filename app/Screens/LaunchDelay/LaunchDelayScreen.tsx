@@ -7,8 +7,9 @@ import { SPACING } from '@Constants/layout';
 import { useServices, useStores } from '@Contexts/RuntimeContext';
 import { MIN_DELAY_SECONDS } from '@Domain/Launcher/launchDelay';
 import { useDelaySeconds } from '@Hooks/Launcher/useDelaySeconds';
-import { type LabelledApp, useLaunchApp, useReturnHome } from '@Hooks/Launcher/useOpenApp';
+import { type LabelledApp, useLaunchApp } from '@Hooks/Launcher/useOpenApp';
 import { usePinnedApps } from '@Hooks/Launcher/usePinnedApps';
+import { useReturnHome } from '@Hooks/Launcher/useReturnHome';
 import { useNextTask } from '@Hooks/Planner/useTasks';
 import { useIsLandscape } from '@Hooks/useIsLandscape';
 import { useRouteParams } from '@Hooks/useRouteParams';
@@ -21,7 +22,7 @@ import { TaskReminder } from './Components/TaskReminder';
 import { useRecordDismissal } from './Hooks/useRecordDismissal';
 
 const RING_SIZE = 210;
-/** The height of a large Button, kept free so that "Not now" does not move when "Open" appears. */
+/** The height of a large Button, reserved so that nothing moves when "Open" appears. */
 const OPEN_BUTTON_HEIGHT = 54;
 
 interface DelayViewProps {
@@ -84,7 +85,7 @@ function AppDelay({ app }: { app: LabelledApp }): ReactElement {
   const returnHome = useReturnHome();
   const cancelDismissal = useRecordDismissal(app.packageName);
   const delaySeconds = useDelaySeconds(app.packageName) ?? MIN_DELAY_SECONDS;
-  // Time spent elsewhere is not a wait, so each return mounts a new countdown.
+  // Time in the background does not count, so each resume mounts a new countdown.
   const [resumeCount, setResumeCount] = useState(0);
   useEffect(() => lifecycle.onResume(() => setResumeCount((count) => count + 1)), [lifecycle]);
 
@@ -125,7 +126,7 @@ export function LaunchDelayScreen(): ReactElement | null {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   heading: { gap: SPACING.xs },
-  buttonColumn: { gap: SPACING.sm },
+  buttonColumn: { flexDirection: 'column-reverse', gap: SPACING.sm },
   buttonRow: { flexDirection: 'row-reverse', gap: SPACING.md },
   openSlot: { minHeight: OPEN_BUTTON_HEIGHT },
 });

@@ -4,6 +4,7 @@ import { runAccessibilityAction } from '@test/launcherInteractions';
 import { renderApp, runAndSettle } from '@test/renderApp';
 import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const renderPanel = (options = {}) => renderApp({ route: ['WidgetPanel'], ...options });
 
@@ -20,6 +21,16 @@ async function addWidget(name) {
   await pressByRole('button', 'Add a widget');
   await pressByRole('button', name);
 }
+
+it('returns to Home on a swipe left', async () => {
+  const app = await renderPanel();
+
+  await runAndSettle(() =>
+    fireGestureHandler(getByGestureTestId('widgetPanelSwipe'), [{ translationX: -120 }]),
+  );
+
+  expect(app.getRouteName()).toBe('Home');
+});
 
 describe('built-in widgets', () => {
   it.each([
@@ -119,16 +130,40 @@ describe('scratchpad', () => {
 
     expect(stores.scratchNote.getState().text).toHaveLength(20_000);
   });
+});
 
-  it('keeps the text in the field when the save fails', async () => {
-    const { device } = await renderWithWidgets('scratchpad');
+describe('scratchpad after a failed save', () => {
+  async function renderUnsavedNote() {
+    const app = await renderWithWidgets('scratchpad');
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    device.storage.failFromWrite(1);
-
+    app.device.storage.failFromWrite(1);
     typeNote('Oat milk');
+    app.device.storage.stopFailing();
+    return app;
+  }
+
+  it('keeps the text in the field', async () => {
+    await renderUnsavedNote();
 
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
     expect(screen.getByLabelText('Scratchpad')).toHaveDisplayValue('Oat milk');
+  });
+
+  it('still has the text when the panel is opened again', async () => {
+    const app = await renderUnsavedNote();
+    await app.pressHome();
+
+    await app.navigate('WidgetPanel');
+
+    expect(screen.getByLabelText('Scratchpad')).toHaveDisplayValue('Oat milk');
+  });
+
+  it('saves the text on a retry', async () => {
+    const { stores } = await renderUnsavedNote();
+
+    await pressByRole('button', 'Save again');
+
+    expect(stores.scratchNote.getState().text).toBe('Oat milk');
   });
 });
 
@@ -159,6 +194,19 @@ describe('system widgets', () => {
     await pressByRole('button', 'Make Forecast taller');
 
     expect(stores.widgets.getState()).toMatchObject([{ heightDp: 150 }]);
+  });
+
+  it.each([
+    ['Remove', []],
+    ['Cancel', [1]],
+  ])('answers a removal with "%s", which leaves the ids %j', async (answer, expectedIds) => {
+    const { device } = await renderPanel({ arrange: addForecastWidget });
+    await pressByRole('button', 'Edit');
+    await pressByRole('button', 'Remove Forecast');
+
+    await pressByRole('button', answer);
+
+    expect(device.systemWidgets.listAllocatedIds()).toEqual(expectedIds);
   });
 
   it('removes the placeholder of an uninstalled provider', async () => {

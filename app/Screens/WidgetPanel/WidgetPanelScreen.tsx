@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AddWidgetButton } from './Components/AddWidgetButton';
+import { SwipeToHome } from './Components/SwipeToHome';
 import { WidgetContent } from './Components/WidgetContent';
 import { WidgetEditor } from './Components/WidgetEditor';
 import { WidgetPickerSheet } from './Components/WidgetPickerSheet';
@@ -47,22 +48,24 @@ export function WidgetPanelScreen(): ReactElement {
     );
   }
   return (
-    <FormScreen header={header}>
-      {widgets.map((widget) => (
-        <WidgetContent key={widget.id} widget={widget} />
-      ))}
-      {widgets.length > 0 ? (
-        <AddWidgetButton onPress={() => setMode('picking')} />
-      ) : (
-        <EmptyState
-          illustration="widgets"
-          title="Nothing here yet"
-          message="Keep a clock, your focus week, a note or another app’s widget one swipe away."
-          action={{ label: 'Add a widget', onPress: () => setMode('picking') }}
-        />
-      )}
-      {mode === 'picking' && <WidgetPickerSheet onClose={() => setMode('viewing')} />}
-    </FormScreen>
+    <SwipeToHome>
+      <FormScreen header={header}>
+        {widgets.map((widget) => (
+          <WidgetContent key={widget.id} widget={widget} />
+        ))}
+        {widgets.length > 0 ? (
+          <AddWidgetButton onPress={() => setMode('picking')} />
+        ) : (
+          <EmptyState
+            illustration="widgets"
+            title="Nothing here yet"
+            message="Keep a clock, your focus week, a note or another app’s widget one swipe away."
+            action={{ label: 'Add a widget', onPress: () => setMode('picking') }}
+          />
+        )}
+        {mode === 'picking' && <WidgetPickerSheet onClose={() => setMode('viewing')} />}
+      </FormScreen>
+    </SwipeToHome>
   );
 }
 

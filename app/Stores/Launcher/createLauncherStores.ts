@@ -3,6 +3,7 @@ import type { WallpaperColors } from '@Services/Wallpaper/WallpaperService';
 import type { StoredValue } from '@Stores/Database/storeTypes';
 import type { StoreDependencies } from '@Stores/storeDependencies';
 import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createInstalledAppStore, type InstalledAppStore } from './installedAppStore';
 import { createLauncherPrefsStore, type LauncherPrefsStore } from './launcherPrefsStore';
@@ -20,6 +21,8 @@ export interface LauncherStores {
   launcherPrefs: LauncherPrefsStore;
   widgets: WidgetStore;
   scratchNote: StoredValue<ScratchNote>;
+  /** The scratchpad's text after a failed save, kept in memory for the next attempt. */
+  unsavedNoteText: StoreApi<string | null>;
   /** Stored, so that Home's first frame already has the right text colour. */
   wallpaperColors: StoredValue<WallpaperColors | null>;
 }
@@ -38,6 +41,7 @@ export function createLauncherStores(dependencies: StoreDependencies): LauncherS
       defaultValue: { text: '', updatedAtEpochMs: null },
       backupScope: 'always',
     }),
+    unsavedNoteText: createStore<string | null>(() => null),
     wallpaperColors: database.openValue({
       key: 'wallpaperColors',
       schema: wallpaperColorsSchema,

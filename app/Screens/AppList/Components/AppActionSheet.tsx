@@ -24,7 +24,7 @@ type ActionOption = SheetOption<() => unknown>;
 
 interface AppActionSheetProps {
   app: LauncherApp;
-  /** False for the dialer, Settings and the other apps that are never blocked. */
+  /** False for the dialer, Settings and the other apps that are never blocked or delayed. */
   isBlockable: boolean;
   onOpenSubmenu(submenu: AppSubmenu): void;
   onClose(): void;
@@ -71,6 +71,12 @@ export function AppActionSheet({
     },
     { label: 'Block', icon: Ban, value: () => onOpenSubmenu('block') },
   ];
+  const delayOption: ActionOption = {
+    label: 'Launch delay',
+    subtitle: delaySeconds === null ? undefined : `${delaySeconds} seconds`,
+    icon: Hourglass,
+    value: () => onOpenSubmenu('launchDelay'),
+  };
   const uninstallOption: ActionOption = {
     label: 'Uninstall',
     icon: Trash,
@@ -85,12 +91,7 @@ export function AppActionSheet({
     { label: 'Rename', icon: Pencil, value: () => onOpenSubmenu('rename') },
     { label: 'Hide', icon: EyeOff, value: () => trySave(hideApp) },
     ...(isBlockable ? blockOptions : []),
-    {
-      label: 'Launch delay',
-      subtitle: delaySeconds === null ? undefined : `${delaySeconds} seconds`,
-      icon: Hourglass,
-      value: () => onOpenSubmenu('launchDelay'),
-    },
+    ...(isBlockable || delaySeconds !== null ? [delayOption] : []),
     {
       label: 'App info',
       icon: Info,

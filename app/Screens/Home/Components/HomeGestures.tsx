@@ -1,9 +1,9 @@
+import { getSwipeDirection } from '@Utils/getSwipeDirection';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getSwipeDirection } from '../getSwipeDirection';
 import type { HomeActions } from '../Hooks/useHomeActions';
 
 const PAN_ACTIVATION_DISTANCE = 16;

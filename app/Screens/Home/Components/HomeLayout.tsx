@@ -7,33 +7,22 @@ import type { HomeMetrics } from '../homeMetrics';
 
 interface HomeLayoutProps {
   metrics: HomeMetrics;
-  /** Moves the clock and the pins up into the part that the settings sheet leaves in view. */
-  isPreviewing: boolean;
   clock: ReactNode;
   statusLines: ReactNode;
   pins: ReactNode;
 }
 
 /** One column in portrait. In landscape the pins are beside the clock. */
-export function HomeLayout({
-  metrics,
-  isPreviewing,
-  clock,
-  statusLines,
-  pins,
-}: HomeLayoutProps): ReactElement {
+export function HomeLayout({ metrics, clock, statusLines, pins }: HomeLayoutProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const getGapStyle = (gap: number): { paddingTop: number } => ({
-    paddingTop: isPreviewing ? Math.min(gap, SPACING.sm) : gap,
-  });
 
   return (
-    <View style={[styles.content, isLandscape && (isPreviewing ? styles.topRow : styles.row)]}>
-      <View style={isLandscape ? styles.headerColumn : getGapStyle(metrics.topGap)}>
+    <View style={[styles.content, isLandscape && styles.row]}>
+      <View style={isLandscape ? styles.headerColumn : { paddingTop: metrics.topGap }}>
         {clock}
-        {!isPreviewing && statusLines}
+        {statusLines}
       </View>
-      <View style={isLandscape ? styles.pinColumn : getGapStyle(metrics.pinGap)}>{pins}</View>
+      <View style={isLandscape ? styles.pinColumn : { paddingTop: metrics.pinGap }}>{pins}</View>
     </View>
   );
 }
@@ -41,7 +30,6 @@ export function HomeLayout({
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: SPACING.xxxl },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl },
-  topRow: { flexDirection: 'row', gap: SPACING.xxl },
   headerColumn: { flex: 2 },
   pinColumn: { flex: 3 },
 });

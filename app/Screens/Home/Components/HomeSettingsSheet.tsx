@@ -18,7 +18,7 @@ import { StyleSheet, View } from 'react-native';
 
 const PERCENT = 100;
 const STEP_PERCENT = 5;
-/** Leaves the clock and the first pins in view. */
+/** Leaves the top of Home in view. */
 const MAX_HEIGHT_RATIO = 0.68;
 
 const TONE_OPTIONS = [

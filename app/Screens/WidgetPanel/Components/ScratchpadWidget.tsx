@@ -1,4 +1,5 @@
 import { BaseTextInput } from '@Components/BaseTextInput';
+import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { Text } from '@Components/Text';
 import { trySave } from '@Components/Toast/trySave';
@@ -15,11 +16,10 @@ const LIMIT_MESSAGE = `The scratchpad holds up to ${MAX_NOTE_LENGTH.toLocaleStri
 
 /** Saves on each keystroke: with a debounce, leaving the screen could lose the last edit. */
 export function ScratchpadWidget(): ReactElement {
-  const { scratchNote } = useStores();
+  const { scratchNote, unsavedNoteText } = useStores();
   const { clock } = useServices();
   const savedText = useStore(scratchNote, (note) => note.text);
-  /** Set only after a failed save, so that the text stays in the field for the next attempt. */
-  const [unsavedText, setUnsavedText] = useState<string | null>(null);
+  const unsavedText = useStore(unsavedNoteText);
   const [isOverLimit, setIsOverLimit] = useState(false);
 
   function changeText(text: string): void {
@@ -27,7 +27,7 @@ export function ScratchpadWidget(): ReactElement {
     setIsOverLimit(!isAccepted);
     if (isAccepted) {
       const note = { text, updatedAtEpochMs: clock.getInstant().epochMs };
-      setUnsavedText(trySave(() => scratchNote.save(note)) ? null : text);
+      unsavedNoteText.setState(trySave(() => scratchNote.save(note)) ? null : text);
     }
   }
 
@@ -56,6 +56,9 @@ export function ScratchpadWidget(): ReactElement {
         onChangeText={changeText}
         style={styles.input}
       />
+      {unsavedText !== null && (
+        <Button variant="secondary" label="Save again" onPress={() => changeText(unsavedText)} />
+      )}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import {
   type SystemWidget,
   type Widget,
 } from '@Domain/Launcher/widget';
+import { useDialog } from '@Hooks/useDialog';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -56,11 +57,27 @@ function ResizeButtons({ widget }: { widget: SystemWidget }): ReactElement {
 /** The controls above a widget in edit mode. A handle drags it, since widgets consume touches. */
 export function WidgetEditBar({ widget }: { widget: Widget }): ReactElement {
   const { widgets } = useStores();
+  const dialog = useDialog();
   const label = getWidgetLabel(widget);
 
   function moveBy(offset: number): void {
     const index = widgets.getState().findIndex(({ id }) => id === widget.id);
     trySave(() => widgets.moveWidget(index, index + offset));
+  }
+
+  /** Removing a system widget deletes its configuration. A built-in widget has none. */
+  async function removeWidget(): Promise<void> {
+    const isConfirmed =
+      widget.kind !== 'system' ||
+      (await dialog.confirm({
+        title: `Remove ${label}?`,
+        message: 'If you add it again, you’ll need to set it up again.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      trySave(() => widgets.removeWidget(widget.id));
+    }
   }
 
   return (
@@ -88,7 +105,7 @@ export function WidgetEditBar({ widget }: { widget: Widget }): ReactElement {
         icon={Trash}
         tone="danger"
         label={`Remove ${label}`}
-        onPress={() => trySave(() => widgets.removeWidget(widget.id))}
+        onPress={removeWidget}
       />
     </View>
   );
