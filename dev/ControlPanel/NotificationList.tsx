@@ -57,7 +57,9 @@ export function NotificationList({ device, onOpen }: NotificationListProps): Rea
           {reminder !== null && (
             <>
               <button onClick={() => openWith(() => notifications.pressReminder(id))}>Open</button>
-              <button onClick={() => notifications.pressReminderDone(id)}>Done</button>
+              {reminder.hasDoneAction && (
+                <button onClick={() => notifications.pressReminderDone(id)}>Done</button>
+              )}
             </>
           )}
           <button onClick={() => notifications.dismiss(id)}>Dismiss</button>

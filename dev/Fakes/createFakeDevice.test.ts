@@ -78,6 +78,7 @@ describe('notifications', () => {
       id: 'reminder',
       triggerEpochMs: device.clock.parseTime('2027-01-12T10:50'),
       isExact: true,
+      hasDoneAction: true,
       title: 'Design review',
       body: 'At 11:00',
       taskId: 'task',

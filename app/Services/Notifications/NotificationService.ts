@@ -7,6 +7,8 @@ export interface Reminder {
   triggerEpochMs: number;
   /** False when the exact-alarm permission is missing. */
   isExact: boolean;
+  /** False for a protected task, whose completion may need the confirmation phrase. */
+  hasDoneAction: boolean;
   /** Plain text. The adapter escapes `title` and `body`, because Notifee renders HTML. */
   title: string;
   body: string;

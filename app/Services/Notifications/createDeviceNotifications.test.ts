@@ -11,6 +11,7 @@ const REMINDER = {
   id: 'task-1:2027-01-13',
   triggerEpochMs: Date.parse('2027-01-13T07:50Z'),
   isExact: true,
+  hasDoneAction: true,
   title: 'Write the report',
   body: '09:00 – 10:30',
   taskId: 'task-1',
@@ -58,6 +59,12 @@ beforeEach(() => {
 });
 
 describe('reminders', () => {
+  test('a reminder without hasDoneAction has no action', () => {
+    const { android } = buildReminderNotification({ ...REMINDER, hasDoneAction: false });
+
+    expect(android.actions).toEqual([]);
+  });
+
   test.each([
     [true, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE],
     [false, AlarmType.SET_AND_ALLOW_WHILE_IDLE],

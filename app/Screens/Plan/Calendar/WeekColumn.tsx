@@ -31,7 +31,7 @@ function WeekBlock({ block }: { block: BlockLayout }): ReactElement {
   const color = isSkipped ? colors.textSecondary : categoryColors[task.category];
   const backgroundColor = isSkipped ? colors.surfaceRaised : categoryFills[task.category];
   // A narrow column shows one word a line, since wrapping would break inside the words.
-  const lines = isLandscape ? [task.title] : task.title.split(/\s+/);
+  const lines = isLandscape ? [task.title] : task.title.split(' ');
   const lineCount = Math.floor(Math.max(0, uncoveredHeight - 2 * BLOCK_PADDING) / LINE_HEIGHT);
 
   return (
@@ -50,7 +50,7 @@ function WeekBlock({ block }: { block: BlockLayout }): ReactElement {
           numberOfLines={1}
           ellipsizeMode={isLandscape ? 'tail' : 'clip'}
           maxFontSizeMultiplier={1}
-          style={[styles.title, isSkipped && styles.skippedTitle]}
+          style={[styles.title, task.status === 'done' && styles.doneTitle]}
         >
           {line}
         </Text>
@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: 7,
   },
   title: { fontSize: 11, lineHeight: LINE_HEIGHT },
-  skippedTitle: { textDecorationLine: 'line-through' },
+  doneTitle: { textDecorationLine: 'line-through' },
   nowLine: { position: 'absolute', left: 0, right: 0, height: 2, borderRadius: 1 },
 });

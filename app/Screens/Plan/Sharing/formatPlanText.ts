@@ -11,8 +11,7 @@ export function formatPlanText(
 ): string {
   const lines = tasks.map((task) => {
     const timeRange = formatter.formatTimeRange(task.startMinute, getEndMinute(task));
-    const title = task.title.replace(/\s+/g, ' ');
-    return `${timeRange}  ${title} (${CATEGORY_LABELS[task.category]})`;
+    return `${timeRange}  ${task.title} (${CATEGORY_LABELS[task.category]})`;
   });
   return [`My plan for ${formatter.formatDate(date, 'long')}`, '', ...lines].join('\n');
 }

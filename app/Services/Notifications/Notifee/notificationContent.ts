@@ -30,6 +30,7 @@ export const COUNTDOWN_CHANNEL: AndroidChannel = {
   badge: false,
 };
 
+const DONE_ACTION = { title: 'Done', pressAction: { id: DONE_ACTION_ID } };
 const SHARED_OPTIONS = { smallIcon: 'notification_icon', pressAction: { id: OPEN_ACTION_ID } };
 
 const reminderJsonSchema = v.pipe(
@@ -39,6 +40,7 @@ const reminderJsonSchema = v.pipe(
     id: v.string(),
     triggerEpochMs: v.number(),
     isExact: v.boolean(),
+    hasDoneAction: v.boolean(),
     title: v.string(),
     body: v.string(),
     taskId: v.string(),
@@ -60,7 +62,7 @@ export function buildReminderNotification(reminder: Reminder): Notification {
       ...SHARED_OPTIONS,
       channelId: REMINDER_CHANNEL.id,
       category: AndroidCategory.REMINDER,
-      actions: [{ title: 'Done', pressAction: { id: DONE_ACTION_ID } }],
+      actions: reminder.hasDoneAction ? [DONE_ACTION] : [],
     },
   };
 }
