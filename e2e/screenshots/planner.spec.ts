@@ -1,7 +1,8 @@
 import { addTasks } from '../support/addTasks';
 import { captureScene } from '../support/captureScene';
 
-const LONG_TITLE = 'Prepare the quarterly report for the board and send it to everyone before Friday';
+const LONG_TITLE =
+  'Prepare the quarterly report for the board and send it to everyone before Friday';
 
 const openTask = (page, title) => page.getByRole('button', { name: title }).first().click();
 
@@ -34,6 +35,12 @@ captureScene('task-editor', { route: ['Plan'] }, ({ page }) => openTask(page, 'D
 
 captureScene('task-editor-protected', { route: ['Plan'] }, ({ page }) =>
   openTask(page, 'Write chapter 4'),
+);
+
+captureScene(
+  'task-editor-details',
+  { permissions: { notifications: false }, route: ['TaskEditor', { prefill: { title: 'Gym' } }] },
+  ({ page }) => page.getByLabel('Notes').fill('Bring the new shoes.\nAsk about the evening class.'),
 );
 
 captureScene('task-editor-delete', { route: ['Plan'] }, async ({ page }) => {

@@ -42,6 +42,12 @@ describe('createBackup', () => {
     expect(readFileRecords(backup)).toEqual({ name: 'Old', sizes: [1], [`usage/${DATE}`]: [5] });
   });
 
+  it('refuses to create a file that is too large to restore', () => {
+    const { store } = openStore({ name: JSON.stringify('a'.repeat(50_000_000)) });
+
+    expect(() => store.createBackup(false)).toThrow(new BackupError({ type: 'tooLarge' }));
+  });
+
   it('leaves out and counts unreadable history that was never loaded', () => {
     const { store } = openStore({ 'scores/2020-01-01': '[1,', 'scores/2020-01-02': '[2,"x"]' });
 

@@ -1,4 +1,5 @@
 import { type DayEntry, isTask } from '@Domain/Planner/plan';
+import type { Series } from '@Domain/Planner/series';
 import { parseStorageKey } from '@Stores/Database/storageKey';
 
 import type { Records } from './backupRecords';
@@ -26,7 +27,8 @@ function listItems(records: Records, recordKey: CountedRecordKey): unknown[] {
 export function countRecords(records: Records): RecordCounts {
   return {
     tasks: (listItems(records, 'tasks') as DayEntry[]).filter(isTask).length,
-    taskSeries: listItems(records, 'taskSeries').length,
+    // An "all future" edit leaves several records with one id.
+    taskSeries: new Set((listItems(records, 'taskSeries') as Series[]).map(({ id }) => id)).size,
     focusSessions: listItems(records, 'focusSessions').length,
     blockRules: listItems(records, 'blockRules').length,
     pinnedApps: listItems(records, 'pinnedApps').length,
