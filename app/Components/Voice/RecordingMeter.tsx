@@ -21,7 +21,11 @@ export function RecordingMeter({ recording }: { recording: Recording }): ReactEl
   useEffect(() => {
     const timer = setInterval(() => {
       const { durationMs, level } = recording.getStatus();
-      setMeter(({ levels }) => ({ durationMs, levels: [...levels, level].slice(-BAR_COUNT) }));
+      setMeter((previous) => ({
+        // A recorder that has stopped by itself reports a duration of 0.
+        durationMs: Math.max(previous.durationMs, durationMs),
+        levels: [...previous.levels, level].slice(-BAR_COUNT),
+      }));
     }, SAMPLE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [recording]);
