@@ -23,12 +23,13 @@ _KEYWORDS = {
         kick-?off, launch, retro(?:spective)?, quarterly, demo, conference, webinar, workshop,
         e-?mail, inbox, slack, zoom, jira, invoice, expense, timesheet, payroll, shift, code review,
         design review, performance review, pull request, deploy, bug, budget review, sales,
-        marketing, all[ -]hand""",
+        recruiter, marketing, all[ -]hand""",
     TaskCategory.NON_FOCUS: """non[ -]?focus, break, relax, rest(?! of), nap, chill, unwind,
         free time, downtime, tv, television, netflix, youtube, anime, podcast, movie, film, cinema,
         theat(?:er|re), comedy, watch, game, gaming, xbox, playstation, play, bowling, karaoke,
         party, date night, barbecue, bbq, picnic, drinks, beer, happy hour, pub, concert, hang out,
-        social media, instagram, tiktok, facebook, twitter, reddit, browse, scroll(?:ing)?""",
+        music, poker, social media, instagram, tiktok, facebook, twitter, reddit,
+        browse, scroll(?:ing)?""",
 }
 # These verbs decide only when the title has no keyword: "read emails" is WORK.
 _GENERIC_VERBS = {

@@ -18,7 +18,8 @@ _CREATION_VERB = r"(?:add|create|make|set(?: up| me)?|schedule|put(?: in)?|give 
 _INTERJECTION = join_word_list(
     """hey, hi, hello, ok, okay, alright, all right, so, well, oh, yes, yeah, yep, sure, actually,
     please, kindly, probably, maybe, really, just, also, and, then, evenhour, good morning,
-    go ahead(?: and)?, i (?:think|guess|suppose)(?: that)?, let(?: me|'s) (?:think|see)(?=,|$),
+    basically, anyway, go ahead(?: and)?, i (?:think|guess|suppose)(?: that)?,
+    let(?: me|'s) (?:think|see)(?=,|$),
     (?:that's|that is|that sounds|sounds) (?:great|good|fine|perfect)(?=,|$| and),
     (?:great|cool|perfect|awesome|no|now|right)(?=,|$),
     (?:thanks|thank you)(?: a lot| so much| very much)?(?=,|$| please)"""
@@ -30,7 +31,8 @@ _REQUEST = join_word_list(
     (?:i|we)(?:'ve)? (?:have |got |have got )to,
     (?:i|we)(?: have got| have|'ve got| got), i(?:'ve)? gotta, i wanna,
     (?:i|we) (?:should|must|will), (?:i|we)'ll, (?:i'm|i am|we're|we are) (?:going to|gonna),
-    (?:need|have|got|want) to, gotta, let's(?: say| (?:do|have)(?= an? | some ))?,
+    (?:need|have|got|want) to, gotta, let's(?: say)?,
+    (?:do|have)(?= an? | some | (?:breakfast|brunch|lunch|dinner|coffee) with ),
     let me(?: know)?(?: about)?, (?:how|what) about, make a note(?: to| of| that)?,
     the (?:event|task|activity)(?: is| will be| should be|$),
     (?:i'm|i am|we're|we are)(?= \w{2,20}ing\b), there(?:'s| is),
@@ -71,7 +73,8 @@ _TRAILING_COMMAND = compile_pattern(
     rf"(?:(?:^|,? ){_POLITE_PREFIX}(?:please|thanks|(?<=, )thank you|(?<=, )ok(?:ay)?"
     r"|(?:don't forget to )?(?:remind|notify) me|set (?:a )?reminder|add (?:it|this|that)"
     r"|that(?:'s| is|'ll be) (?:all|it)|i (?:think|guess|suppose)|if (?:possible|you can)"
-    r"|maybe|perhaps|probably|(?:let's|(?<=, )|^) ?say|cheers|or (?:so|something))){1,3}$"
+    r"|maybe|perhaps|probably|(?:let's|(?<=, )|^) ?say|cheers|or (?:so|something)"
+    r"|(?:(?<=, )|^)(?:you know|yeah|alright))){1,3}$"
 )
 _FILLER_WORD = compile_pattern(
     join_word_list(

@@ -33,7 +33,7 @@ _WEEKDAY = rf"(?P<weekday>{WEEKDAY_NAME})"
 _WEEKDAY_PREFIX = rf"(?:(?:this |next )?{WEEKDAY_NAME},? )?"
 _MONTH = rf"(?P<month>{_MONTH_NAME})"
 _DAY = rf"(?P<day>{ORDINAL}|{CARDINAL})(?! ?(?:[ap]m|o'clock|hours?|minutes?)\b)"
-_YEAR = rf"(?:,? (?:20|twenty )(?P<year>\d\d|{TWO_DIGIT_WORDS}))?"
+_YEAR = rf"(?:,? (?:20|twenty |two thousand (?:and )?)(?P<year>\d\d|{TWO_DIGIT_WORDS}))?"
 _INTERVAL = rf"(?P<count>{CARDINAL}|a) (?P<unit>day|week|fortnight|month)s?"
 # "On the 3rd at noon" is a date, and "on the 3rd floor" is not.
 _DAY_BOUNDARY = rf"(?=$|[.,!?]| (?:{PLACEHOLDER}|\d|{FUNCTION_WORD}\b))"

@@ -51,7 +51,8 @@ _IMMEDIATE_START = compile_phrase(
 
 _DURATION_PREFIX = (
     r"(?:for(?: the next)?|lasting(?: for)?|spend"
-    r"|(?:(?:that|which|it|it'll) )?(?:(?:should|will) )?(?:lasts?|takes?)(?: me| for)?"
+    r"|(?:(?:that|which|it|it'll) )?(?:(?:should(?:n't)?|will|won't) )?"
+    r"(?:lasts?|takes?)(?: me| for)?(?: (?:more|longer) than)?"
     r"|duration(?: of| is)?)"
 )
 _DURATION_SUFFIX = r"(?:[ -]long| or so)?(?: of| on(?! the \d))?"

@@ -15,7 +15,8 @@ _COUNTED_NOUN = join_word_list(
     """people, persons?, guests?, kids, friends, dollars?, bucks, euros?, pounds?, percent, worth,
     degrees, miles?, km, k, kilomet(?:er|re)s?, met(?:er|re)s?, laps?, reps?, sets?, steps, pages?,
     chapters?, words, kg, kilos?, grams?, mg, lit(?:er|re)s?, times, days?, weeks?, months?,
-    years?, hours?, minutes?, seconds?, things?, items?, of, on (?:one|1)"""
+    years?, hours?, minutes?, seconds?, things?, items?, thousand, million, dozen, of,
+    on (?:one|1)"""
 )
 _STREET_NOUN = join_word_list(
     """street, st, avenue, ave, road, rd, boulevard, blvd, lane, drive, way, place, plaza, square,

@@ -74,6 +74,7 @@ def test_ignores_a_word_that_resembles_an_abbreviated_weekday(transcript):
         ("Swim on 4 February at 3", date(2027, 2, 4)),
         ("Swim on the fourth October ten thirty am", date(2027, 10, 4)),
         ("Swim on June 1, 2029", date(2029, 6, 1)),
+        ("Swim on June first two thousand and twenty-nine", date(2029, 6, 1)),
         ("Swim on 2027-04-09", date(2027, 4, 9)),
         ("Swim on the 20th", date(2027, 1, 20)),
     ],

@@ -127,6 +127,13 @@ def test_uses_the_corrected_time(transcript, expected_time):
 
 
 @pytest.mark.parametrize(
+    "transcript", ["Call at 9. Make it 15 minutes.", "Call at 9, actually two hours"]
+)
+def test_duration_does_not_correct_the_time(transcript):
+    assert format_start_time(create_draft(transcript)) == "09:00"
+
+
+@pytest.mark.parametrize(
     ("transcript", "expected_time"),
     [
         ("Stretch in 20 minutes", "09:30"),
@@ -157,6 +164,7 @@ def test_adds_a_relative_start_to_the_reference_time(transcript, expected_time):
         "Work until 5",
         "Pack two hours before the flight",
         "Run at 25:00",
+        "Tomorrow five thousand steps",
         "Tomorrow 10 push-ups",
         "Tomorrow one load of laundry",
     ],

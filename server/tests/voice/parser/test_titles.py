@@ -36,6 +36,9 @@ def test_strips_command_phrases(transcript, expected_title):
         ("That's great, can you add a run at 6?", "Run"),
         ("Let me think. Groceries at 5, I guess.", "Groceries"),
         ("I think I'll iron my shirts, maybe at 5, if possible.", "Iron my shirts"),
+        ("Basically, I have to iron at 5, you know, for an hour, yeah?", "Iron"),
+        ("Haircut at 3. Shouldn't take more than 15 minutes.", "Haircut"),
+        ("Can we do lunch with Ana at 1?", "Lunch with Ana"),
         ("Haircut. Make the time 3:30.", "Haircut"),
     ],
 )
