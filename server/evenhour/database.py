@@ -14,9 +14,9 @@ from sqlalchemy.orm import DeclarativeBase
 from evenhour.checkout_timeout import enforce_checkout_timeout
 from evenhour.settings import DatabaseSettings
 
-# Each timeout is below the app's 10-second request timeout, so the app receives a 503.
-POOL_TIMEOUT_SECONDS = 8
-STATEMENT_TIMEOUT_SECONDS = 5
+# The pool and connect timeouts add up to less than the app's 10-second request timeout.
+POOL_TIMEOUT_SECONDS = 6
+STATEMENT_TIMEOUT_SECONDS = 4
 # A responsive server gets this long to report its own statement timeout.
 CHECKOUT_GRACE_SECONDS = 1
 CONNECT_ARGUMENTS = {"connect_timeout": 3, "tcp_user_timeout": 5000}
