@@ -3,8 +3,8 @@ from typing import Annotated, Any
 from fastapi import Depends, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from evenhour.auth.service import authenticate_token, renew_token
-from evenhour.auth.tokens import TokenClaims, UnauthenticatedError
+from evenhour.auth.service import check_session, renew_token
+from evenhour.auth.tokens import TokenClaims, UnauthenticatedError, decode_token
 from evenhour.dependencies import ClientIp, ResourcesDep
 from evenhour.errors import ErrorCode, declare_errors
 
@@ -13,7 +13,7 @@ RENEWED_TOKEN_HEADER = "X-Renewed-Token"  # noqa: S105 (a header name, not a cre
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
-async def authenticate_request(
+async def read_bearer_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
     resources: ResourcesDep,
     response: Response,
@@ -21,9 +21,18 @@ async def authenticate_request(
     if credentials is None:
         raise UnauthenticatedError("The Authorization header must hold a bearer token")
     database, secret_key = resources.database, resources.settings.secret_key
-    claims = await authenticate_token(database, secret_key, credentials.credentials)
+    claims = decode_token(credentials.credentials, secret_key)
     if claims.is_due_for_renewal:
         response.headers[RENEWED_TOKEN_HEADER] = await renew_token(database, secret_key, claims)
+    return claims
+
+
+# The token may be revoked: a route that takes this must include `SESSION_EXISTS` in its query.
+UncheckedCaller = Annotated[TokenClaims, Depends(read_bearer_token)]
+
+
+async def authenticate_request(claims: UncheckedCaller, resources: ResourcesDep) -> TokenClaims:
+    await check_session(resources.database, claims)
     return claims
 
 

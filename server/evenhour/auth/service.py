@@ -1,7 +1,7 @@
 from dataclasses import replace
 
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, select, true, update
+from sqlalchemy import bindparam, delete, exists, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,7 +12,6 @@ from evenhour.auth.tokens import (
     TokenClaims,
     UnauthenticatedError,
     compute_token_expiry,
-    decode_token,
     encode_token,
 )
 from evenhour.codes import generate_unused_code
@@ -22,7 +21,8 @@ from evenhour.events.schemas import ReadyEvent
 from evenhour.profiles.models import User
 from evenhour.profiles.schemas import Profile
 
-SELECT_SESSION = select(true()).where(AuthSession.id == bindparam("session_id"))
+SESSION_EXISTS = exists().where(AuthSession.id == bindparam("session_id"))
+SELECT_SESSION = select(true()).where(SESSION_EXISTS)
 
 
 async def sign_in(
@@ -43,15 +43,15 @@ async def sign_in(
     return SignInResult(token=encode_token(claims, secret_key), profile=Profile.from_user(user))
 
 
-async def authenticate_token(database: Database, secret_key: SecretStr, token: str) -> TokenClaims:
-    claims = decode_token(token, secret_key)
+async def check_session(database: Database, claims: TokenClaims) -> None:
+    """Raise `UnauthenticatedError` if the session of `claims` was revoked."""
     if not await database.fetch_rows(SELECT_SESSION, {"session_id": claims.session_id}):
         raise UnauthenticatedError("The token was revoked")
-    return claims
 
 
 async def renew_token(database: Database, secret_key: SecretStr, claims: TokenClaims) -> str:
     """Extend the session. Earlier tokens stay valid, so concurrent requests are unaffected."""
+    await check_session(database, claims)
     expires_at = compute_token_expiry()
     async with database.create_session.begin() as session:
         await session.execute(

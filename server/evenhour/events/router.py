@@ -3,7 +3,7 @@ import asyncio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
-from evenhour.auth.service import authenticate_token
+from evenhour.auth.service import check_session
 from evenhour.auth.tokens import UnauthenticatedError, decode_token
 from evenhour.dependencies import ResourcesDep
 from evenhour.error_handlers import DATABASE_OUTAGE_ERRORS
@@ -53,7 +53,7 @@ async def send_events(websocket: WebSocket, resources: Resources, token: str) ->
         with resources.events.subscribe(decode_token(token, secret_key).user_id) as queue:
             while True:
                 event = await queue.get()
-                await authenticate_token(resources.database, secret_key, token)
+                await check_session(resources.database, decode_token(token, secret_key))
                 await websocket.send_text(event.model_dump_json(by_alias=True))
     except UnauthenticatedError:
         await websocket.close(CLOSE_UNAUTHENTICATED)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from evenhour.auth.dependencies import Caller, declare_authenticated_errors
+from evenhour.auth.dependencies import Caller, UncheckedCaller, declare_authenticated_errors
 from evenhour.dependencies import ResourcesDep, SessionDep
 from evenhour.errors import ErrorCode
 from evenhour.leaderboard import service
@@ -16,13 +16,13 @@ router = APIRouter(tags=["leaderboard"])
     "/leaderboard/weekly", responses=declare_authenticated_errors(ErrorCode.GROUP_NOT_FOUND)
 )
 async def get_weekly_leaderboard(
-    caller: Caller,
+    caller: UncheckedCaller,
     resources: ResourcesDep,
     week_start: Annotated[WeekStart, Query(alias="weekStart")],
     group_id: Annotated[UUID | None, Query(alias="groupId")] = None,
 ) -> Leaderboard:
     """Rank a group's members or, without `groupId`, the caller and their active partners."""
-    return await service.get_leaderboard(resources.database, caller.user_id, week_start, group_id)
+    return await service.get_leaderboard(resources.database, caller, week_start, group_id)
 
 
 @router.put(

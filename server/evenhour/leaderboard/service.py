@@ -6,6 +6,8 @@ from sqlalchemy import CompoundSelect, Select, Uuid, bindparam, case, exists, fu
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from evenhour.auth.service import SESSION_EXISTS, check_session
+from evenhour.auth.tokens import TokenClaims
 from evenhour.database import Database
 from evenhour.errors import ApiError, ErrorCode
 from evenhour.events.bus import EventBus
@@ -35,7 +37,7 @@ def select_entries(user_ids: Select[UUID] | CompoundSelect[UUID]) -> Select[*tup
     return (
         select(User.id, User.public_name, minutes, rank)
         .outerjoin(FocusTotal, is_requested_total)
-        .where(User.id.in_(user_ids))
+        .where(User.id.in_(user_ids), SESSION_EXISTS)
         .order_by(minutes.desc().nulls_last(), func.lower(User.public_name), User.id)
     )
 
@@ -51,14 +53,23 @@ SELECT_PARTNER_ENTRIES = select_entries(
 
 
 async def get_leaderboard(
-    database: Database, user_id: UUID, week_start: date, group_id: UUID | None
+    database: Database, caller: TokenClaims, week_start: date, group_id: UUID | None
 ) -> Leaderboard:
-    """Rank the members of `group_id`, or `user_id` and their active partners if it is None."""
+    """Rank the members of `group_id`, or `caller` and their active partners if it is None.
+
+    One statement checks the session and the membership and reads the totals, in one round trip.
+    """
     statement = SELECT_PARTNER_ENTRIES if group_id is None else SELECT_GROUP_ENTRIES
-    rows = await database.fetch_rows(
-        statement, {"caller_id": user_id, "week_start": week_start, "group_id": group_id}
-    )
-    if group_id is not None and not rows:
+    parameters = {
+        "session_id": caller.session_id,
+        "caller_id": caller.user_id,
+        "group_id": group_id,
+        "week_start": week_start,
+    }
+    rows = await database.fetch_rows(statement, parameters)
+    if not rows:
+        await check_session(database, caller)
+    if not rows and group_id is not None:
         raise GroupNotFoundError(group_id)
     entries = [
         {"userId": entry_user_id, "displayName": name, "minutes": minutes, "rank": rank}

@@ -75,6 +75,12 @@ def test_sign_out_revokes_earlier_tokens_of_the_session(user_with_old_token):
     assert get_error(user_with_old_token.get("/profile")) == UNAUTHENTICATED_ERROR
 
 
+def test_does_not_renew_a_revoked_token(user_with_old_token):
+    user_with_old_token.post("/auth/sign-out")
+
+    assert "X-Renewed-Token" not in user_with_old_token.get("/profile").headers
+
+
 def test_sign_out_keeps_other_devices_signed_in(factory, user):
     factory.create_session(user).post("/auth/sign-out")
 

@@ -43,6 +43,14 @@ def test_partner_leaderboard_holds_only_active_partners(factory, user):
     assert user.get_ranking() == [("Invited", 20, 1), ("Inviting", 10, 2), ("Ada", 0, 3)]
 
 
+def test_partner_leaderboard_rejects_a_revoked_token(user):
+    user.post("/auth/sign-out")
+
+    response = user.get("/leaderboard/weekly", params={"weekStart": str(WEEK_START)})
+
+    assert get_error(response) == (401, "unauthenticated")
+
+
 def test_upload_replaces_the_weeks_total(factory, user):
     factory.create_total(user, 90)
 
