@@ -7,16 +7,18 @@ from pydantic import Field, model_validator
 from evenhour.profiles.schemas import PublicProfile
 from evenhour.schemas import Schema, SingleLine
 from evenhour.task_category import TaskCategory
+from evenhour.task_limits import MAX_TITLE_LENGTH, MIN_DURATION_MINUTES, MINUTES_PER_DAY
 
-MINUTES_PER_DAY = 24 * 60
 MAX_TASK_COUNT = 100
 
 
 class SharedTask(Schema):
-    title: Annotated[str, Field(min_length=1, max_length=80), SingleLine]
+    title: Annotated[str, Field(min_length=1, max_length=MAX_TITLE_LENGTH), SingleLine]
     category: TaskCategory
     start_minute: Annotated[int, Field(ge=0, le=MINUTES_PER_DAY - 1, strict=True)]
-    duration_minutes: Annotated[int, Field(ge=5, le=MINUTES_PER_DAY, strict=True)]
+    duration_minutes: Annotated[
+        int, Field(ge=MIN_DURATION_MINUTES, le=MINUTES_PER_DAY, strict=True)
+    ]
 
     @model_validator(mode="after")
     def check_end_minute(self) -> Self:

@@ -4,8 +4,8 @@ import re
 from dataclasses import dataclass
 from enum import IntEnum
 
+from evenhour.task_limits import MINUTES_PER_DAY, MINUTES_PER_HOUR
 from evenhour.voice.parser.day_periods import DAY_PERIOD, get_period_window_start
-from evenhour.voice.parser.draft import MINUTES_PER_DAY, MINUTES_PER_HOUR
 from evenhour.voice.parser.number_words import (
     CARDINAL,
     TWO_DIGIT_WORDS,

@@ -1,6 +1,6 @@
 """Context words that select the 12-hour window of an hour spoken without am or pm."""
 
-from evenhour.voice.parser.draft import MINUTES_PER_HOUR
+from evenhour.task_limits import MINUTES_PER_HOUR
 from evenhour.voice.parser.patterns import (
     PLACEHOLDER,
     compile_pattern,

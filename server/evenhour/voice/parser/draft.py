@@ -1,14 +1,10 @@
-"""The parser's result type and the limits of its fields."""
+"""The parser's result type."""
 
 import datetime
 from dataclasses import dataclass
 
 from evenhour.task_category import TaskCategory
 
-MINUTES_PER_HOUR = 60
-MINUTES_PER_DAY = 1440
-MAX_TITLE_LENGTH = 80
-MIN_DURATION_MINUTES = 5
 DEFAULT_DURATION_MINUTES = 30
 
 

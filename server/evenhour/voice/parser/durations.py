@@ -4,7 +4,7 @@ import re
 from contextlib import suppress
 from datetime import datetime, timedelta
 
-from evenhour.voice.parser.draft import MINUTES_PER_DAY, MINUTES_PER_HOUR
+from evenhour.task_limits import MINUTES_PER_DAY, MINUTES_PER_HOUR
 from evenhour.voice.parser.number_words import CARDINAL, parse_number
 from evenhour.voice.parser.patterns import (
     FUNCTION_WORD,

@@ -3,17 +3,12 @@
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
+from evenhour.task_limits import MIN_DURATION_MINUTES, MINUTES_PER_DAY, MINUTES_PER_HOUR
 from evenhour.voice.parser.categories import classify_title, extract_stated_category
 from evenhour.voice.parser.corrections import apply_corrections
 from evenhour.voice.parser.dates import extract_date
 from evenhour.voice.parser.day_periods import infer_window_start, remove_day_periods
-from evenhour.voice.parser.draft import (
-    DEFAULT_DURATION_MINUTES,
-    MIN_DURATION_MINUTES,
-    MINUTES_PER_DAY,
-    MINUTES_PER_HOUR,
-    TaskDraft,
-)
+from evenhour.voice.parser.draft import DEFAULT_DURATION_MINUTES, TaskDraft
 from evenhour.voice.parser.durations import extract_duration_minutes, extract_relative_start
 from evenhour.voice.parser.normalization import normalize_transcript
 from evenhour.voice.parser.patterns import Extraction, compile_phrase

@@ -3,13 +3,13 @@
 import re
 from dataclasses import dataclass
 
+from evenhour.task_limits import MINUTES_PER_DAY
 from evenhour.voice.parser.clock_times import (
     CLOCK_TIME,
     MINUTES_PER_HALF_DAY,
     ClockTime,
     parse_clock_time,
 )
-from evenhour.voice.parser.draft import MINUTES_PER_DAY
 from evenhour.voice.parser.patterns import (
     Extraction,
     compile_pattern,

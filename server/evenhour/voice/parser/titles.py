@@ -3,13 +3,13 @@
 import re
 from itertools import product
 
+from evenhour.task_limits import MAX_TITLE_LENGTH
 from evenhour.voice.parser.command_phrases import (
     is_filler,
     remove_calendar_references,
     strip_leading_commands,
     strip_trailing_commands,
 )
-from evenhour.voice.parser.draft import MAX_TITLE_LENGTH
 from evenhour.voice.parser.patterns import PLACEHOLDER, compile_pattern
 
 _PUNCTUATION = " ,.;:!?-"
