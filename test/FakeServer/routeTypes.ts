@@ -8,7 +8,7 @@ type SuccessResponse<Responses> = Responses[keyof Responses & (200 | 201 | 204)]
 
 export type OperationId = keyof operations;
 
-export interface RouteRequest<Id extends OperationId> {
+interface RouteRequest<Id extends OperationId> {
   state: ServerState;
   /** The authenticated user. Undefined on a route that needs no token. */
   user: User;

@@ -1,4 +1,4 @@
-export interface RecordingStatus {
+interface RecordingStatus {
   durationMs: number;
   /** The loudness since the previous call, from 0 to 1. */
   level: number;
