@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from './Database/storeTypes';
 
-export interface ClockState extends LocalTime, TimeFormatSettings {
+interface ClockState extends LocalTime, TimeFormatSettings {
   timeZone: string;
 }
 

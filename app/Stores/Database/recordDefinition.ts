@@ -1,7 +1,7 @@
 import type * as v from 'valibot';
 
 /** Whether a backup holds the record: always, only when the user includes usage history, or never. */
-export type BackupScope = 'always' | 'usageHistory' | 'never';
+type BackupScope = 'always' | 'usageHistory' | 'never';
 
 export interface RecordDefinition<T> {
   /** Part of the stored format: renaming a key needs a migration. */
@@ -15,6 +15,6 @@ export interface ValueDefinition<T> extends RecordDefinition<T> {
   defaultValue: T;
 }
 
-export type RecordKind = 'value' | 'list' | 'history';
+type RecordKind = 'value' | 'list' | 'history';
 
 export type OpenedDefinition = RecordDefinition<unknown> & { kind: RecordKind };
