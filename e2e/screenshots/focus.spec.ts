@@ -74,4 +74,9 @@ captureScene('session-break', {}, async ({ phone, page }) => {
   await phone.advanceTime({ seconds: 75 });
 });
 
-captureScene('session-idle', { route: ['FocusSession'] });
+captureScene('session-idle', {}, async ({ phone, page }) => {
+  await openSession(phone);
+  await phone.advanceTime({ minutes: 19 });
+  await pressButton(page, 'Take a 5-minute break');
+  await pressButton(page, 'End break');
+});

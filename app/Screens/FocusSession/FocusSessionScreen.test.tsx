@@ -76,6 +76,14 @@ describe('a running session', () => {
     expect(screen.getByText('Blocking needs permission')).toBeOnTheScreen();
     expect(screen.queryByText('Notifications silent')).toBeNull();
   });
+
+  it('links to Permission Status when a protection lacks its permission', async () => {
+    const app = await renderSession({ permissions: { notificationListener: false } });
+
+    await pressByRole('button', 'Review permissions');
+
+    expect(app.getRouteName()).toBe('Permissions');
+  });
 });
 
 describe('full-screen mode', () => {
@@ -90,11 +98,11 @@ describe('full-screen mode', () => {
   it.each([
     ['the Home event', (app) => app.pressHome()],
     ['completion', (app) => app.advanceTime({ minutes: 25 })],
-  ])('ends on %s', async (_name, leave) => {
+  ])('ends on %s', async (_name, endFullScreen) => {
     const app = await renderSession();
     await pressByRole('button', 'Full screen');
 
-    await leave(app);
+    await endFullScreen(app);
 
     expect(app.device.display.state.getState().isFullScreen).toBe(false);
   });
@@ -148,6 +156,16 @@ describe('a completed session', () => {
     await pressByRole('button', 'Take a 5-minute break');
 
     expect(screen.getByRole('timer')).toHaveTextContent('5:00');
+  });
+
+  it('continues with the same task after the break', async () => {
+    const app = await renderCompletion();
+    await pressByRole('button', 'Take a 5-minute break');
+    await app.advanceTime({ minutes: 5 });
+
+    await pressByRole('button', 'Focus for 25 minutes');
+
+    expect(screen.getByRole('heading', { name: 'Design review' })).toBeOnTheScreen();
   });
 
   it('offers the next session when the break is over', async () => {

@@ -1,3 +1,4 @@
+import { Button } from '@Components/Button';
 import { Icon, type IconSource } from '@Components/Icon';
 import { Text } from '@Components/Text';
 import { SPACING } from '@Constants/layout';
@@ -6,6 +7,7 @@ import type { ActiveSession } from '@Domain/Focus/activeSession';
 import { isTimerPaused } from '@Domain/Focus/timer';
 import { useBlockProfile } from '@Hooks/Blocker/useBlockProfiles';
 import { useIsPermissionMissing } from '@Hooks/Blocker/useIsPermissionMissing';
+import { useNavigation } from '@react-navigation/native';
 import { describeProfile } from '@Utils/describeBlocking';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -20,6 +22,7 @@ interface ProtectionItem {
   icon: IconSource;
   text: string;
   isWarning?: boolean;
+  needsPermission?: boolean;
 }
 
 function useProtectionItems(session: ActiveSession): ProtectionItem[] {
@@ -36,14 +39,14 @@ function useProtectionItems(session: ActiveSession): ProtectionItem[] {
   const items: ProtectionItem[] = [];
   if (cannotBlock || pausedUntil !== null) {
     const text = cannotBlock ? 'Blocking needs permission' : 'Blocking is paused';
-    items.push({ icon: ShieldOff, text, isWarning: true });
+    items.push({ icon: ShieldOff, text, isWarning: true, needsPermission: cannotBlock });
   } else {
     items.push({ icon: Shield, text: describeProfile(profile, rules) });
   }
   if (profile.silenceNotifications) {
     items.push(
       cannotSilence
-        ? { icon: Bell, text: 'Silencing needs permission', isWarning: true }
+        ? { icon: Bell, text: 'Silencing needs permission', isWarning: true, needsPermission: true }
         : { icon: BellOff, text: 'Notifications silent' },
     );
   }
@@ -52,16 +55,29 @@ function useProtectionItems(session: ActiveSession): ProtectionItem[] {
 
 /** The protections that are in effect, and those that cannot work. */
 export function ProtectionSummary({ session }: { session: ActiveSession }): ReactElement {
+  const navigation = useNavigation();
+  const items = useProtectionItems(session);
+
   return (
-    <View style={styles.summary}>
-      {useProtectionItems(session).map(({ icon, text, isWarning }) => (
-        <View key={text} style={styles.item}>
-          <Icon icon={icon} size={16} tone={isWarning ? 'warning' : 'secondary'} />
-          <Text variant="detail" tone={isWarning ? 'warning' : 'secondary'} style={styles.text}>
-            {text}
-          </Text>
-        </View>
-      ))}
+    <View>
+      <View style={styles.summary}>
+        {items.map(({ icon, text, isWarning }) => (
+          <View key={text} style={styles.item}>
+            <Icon icon={icon} size={16} tone={isWarning ? 'warning' : 'secondary'} />
+            <Text variant="detail" tone={isWarning ? 'warning' : 'secondary'} style={styles.text}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {items.some((item) => item.needsPermission) && (
+        <Button
+          variant="text"
+          size="small"
+          label="Review permissions"
+          onPress={() => navigation.navigate('Permissions')}
+        />
+      )}
     </View>
   );
 }
