@@ -8,6 +8,7 @@ import {
 } from '@Domain/Blocker/confirmationPhrase';
 import type { GuardedChange } from '@Domain/Blocker/strictModeGuard';
 import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 const TITLES: Partial<Record<GuardedChange['type'], string>> = {
   rule: 'Loosen this rule?',
@@ -20,7 +21,13 @@ const TITLES: Partial<Record<GuardedChange['type'], string>> = {
   restoreBackup: 'Replace your rules with a backup?',
 };
 
-function PhraseField({ onMatchChange }: { onMatchChange(isMatch: boolean): void }): ReactElement {
+interface PhraseFieldProps {
+  onMatchChange(isMatch: boolean): void;
+  /** Fires on the keyboard's Done key if the text matches. The keyboard can cover the buttons. */
+  onConfirm(): void;
+}
+
+function PhraseField({ onMatchChange, onConfirm }: PhraseFieldProps): ReactElement {
   const [text, setText] = useState('');
   const [wasPasteRejected, setWasPasteRejected] = useState(false);
   // Several key events can arrive between two renders.
@@ -46,7 +53,10 @@ function PhraseField({ onMatchChange }: { onMatchChange(isMatch: boolean): void 
       error={wasPasteRejected ? 'Type the sentence yourself. Pasting doesn’t count.' : null}
       autoFocus
       multiline
+      inputStyle={styles.input}
+      returnKeyType="done"
       submitBehavior="blurAndSubmit"
+      onSubmitEditing={() => matchesConfirmationPhrase(acceptedText.current) && onConfirm()}
       contextMenuHidden
       // The full-screen editor of a landscape keyboard would cover the sentence.
       disableFullscreenUI
@@ -75,7 +85,12 @@ export function PhraseDialog({ changeType, onConfirm, onCancel }: PhraseDialogPr
       <Text weight="semibold" tone="accent">
         {CONFIRMATION_PHRASE}
       </Text>
-      <PhraseField onMatchChange={setIsMatch} />
+      <PhraseField onMatchChange={setIsMatch} onConfirm={onConfirm} />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // One line to begin with, so that the sentence and the field fit above a landscape keyboard.
+  input: { minHeight: 0 },
+});

@@ -38,7 +38,10 @@ export function BlockProfileEditorScreen(): ReactElement {
       targets: previous && !isDefault ? listProfileTargets(previous, blockRules.getState()) : [],
     },
   });
-  const { field: name, fieldState: nameState } = useController({ control, name: 'name' });
+  const {
+    field: { ref: nameRef, ...name },
+    fieldState: nameState,
+  } = useController({ control, name: 'name' });
   const { field: silence } = useController({ control, name: 'silenceNotifications' });
   const { field: targets } = useController({ control, name: 'targets' });
   const closeEditor = useDiscardGuard(formState.isDirty);
@@ -80,6 +83,7 @@ export function BlockProfileEditorScreen(): ReactElement {
         <SessionLockBanner message="Until your session ends, you can only add to this profile." />
       )}
       <TextField
+        ref={nameRef}
         label="Name"
         size="large"
         placeholder="Deep work"

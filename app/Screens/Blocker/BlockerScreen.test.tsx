@@ -3,7 +3,7 @@ import { confirmPhrase } from '@test/confirmPhrase';
 import { buildRule, buildScheduleRule, buildSessionOptions } from '@test/factories/blocker';
 import { renderApp, runAndSettle } from '@test/renderApp';
 import { pressByRole } from '@test/renderScreen';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 function renderBlocker({ rules = [buildRule()], strictMode = false, ...options } = {}) {
   return renderApp({
@@ -172,6 +172,20 @@ describe('Strict Mode', () => {
     await pressByRole('button', 'Confirm');
 
     expect(getRuleSwitch()).not.toBeChecked();
+  });
+
+  it.each([
+    [CONFIRMATION_PHRASE, false],
+    ['I am', true],
+  ])('after "%s" and the Done key, leaves the rule enabled: %s', async (text, expected) => {
+    const app = await renderBlocker({ strictMode: true });
+    await pressByRole('switch', 'Video rule');
+
+    await userEvent.type(screen.getByLabelText('Confirmation phrase'), text, {
+      submitEditing: true,
+    });
+
+    expect(app.stores.blockRules.getState()[0].enabled).toBe(expected);
   });
 
   it('cancels the change on the Home event', async () => {

@@ -61,6 +61,14 @@ describe('a new rule', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose the app that this rule is for');
   });
 
+  it('reports a refused save, since the invalid field may be scrolled out of view', async () => {
+    await renderEditor();
+
+    await pressByRole('button', 'Save rule');
+
+    expect(screen.getByText('The rule isn’t complete yet.')).toBeOnTheScreen();
+  });
+
   it('names the range of an invalid limit', async () => {
     await renderEditor({ packageName: VIDEO_APP.packageName });
     enterLimit('0');

@@ -16,7 +16,9 @@ const MODE_OPTIONS = [
   { value: false, label: 'Block completely' },
 ];
 
-const PRESET_LIMIT_MINUTES = [15, 30, 45, 60, 120];
+const SCHEDULE_HINT = 'Counted all day, and enforced only within the schedule.';
+
+const PRESET_LIMIT_MINUTES = [15, 30, 60, 120];
 
 export function LimitFields({ values, errors, setField }: RuleFields): ReactElement {
   const needsUsageAccess = useIsPermissionMissing('usage') && values.targetType === 'app';
@@ -39,6 +41,7 @@ export function LimitFields({ values, errors, setField }: RuleFields): ReactElem
             value={values.limitText}
             onChangeText={(text) => setField('limitText', text)}
             error={errors.limitText?.message}
+            hint={values.activeDuring === 'schedule' ? SCHEDULE_HINT : undefined}
           />
           <ChipGroup>
             {PRESET_LIMIT_MINUTES.map((minutes) => (

@@ -13,7 +13,7 @@ import { FieldError } from './FieldError';
 const WINDOW_OPTIONS = [
   { value: 'always', label: 'Always' },
   { value: 'schedule', label: 'Schedule' },
-  { value: 'focusOnly', label: 'During focus' },
+  { value: 'focusOnly', label: 'Focus only' },
 ] as const;
 
 export function WindowFields({ values, errors, setField }: RuleFields): ReactElement {
@@ -46,15 +46,16 @@ export function WindowFields({ values, errors, setField }: RuleFields): ReactEle
           />
           <ListRow
             title="Until"
-            value={`${formatTime(scheduleEnd)}${scheduleEnd < scheduleStart ? ' next day' : ''}`}
+            subtitle={scheduleEnd < scheduleStart ? 'The next day' : undefined}
+            value={formatTime(scheduleEnd)}
             onPress={() => pickTime('scheduleEnd')}
           />
         </ListGroup>
       )}
       {activeDuring === 'focusOnly' && (
         <Text variant="detail" tone="secondary">
-          Blocked in focus sessions and protected tasks whose block profile includes this rule. The
-          default profile does.
+          Blocked during focus sessions and protected tasks. The default block profile includes this
+          rule, and you can add it to your own profiles.
         </Text>
       )}
       <FieldError message={errors.scheduleEnd?.message} />

@@ -1,3 +1,4 @@
+import { showToast } from '@Components/Toast/showToast';
 import { type RuleForm, ruleFormSchema } from '@Domain/Blocker/ruleForm';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type FieldErrors, type FieldPathValue, useForm, useWatch } from 'react-hook-form';
@@ -34,6 +35,7 @@ export function useRuleForm(defaultValues: RuleForm): RuleFormController {
   return {
     fields: { values, errors, setField },
     isDirty,
-    submit: (onValid) => handleSubmit(onValid)(),
+    // On a small screen, the invalid field can be scrolled out of view.
+    submit: (onValid) => handleSubmit(onValid, () => showToast('The rule isn’t complete yet.'))(),
   };
 }
