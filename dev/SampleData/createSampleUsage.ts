@@ -2,6 +2,7 @@ import { createRandom, type Random } from '@dev/createRandom';
 import { getPackageName } from '@dev/Fakes/placeholderApps';
 import type { UsageInterval } from '@Domain/Insights/deviceActivity';
 import { addDays, getWeekday } from '@Domain/Time/isoDate';
+import type { IsoDate } from '@Domain/Time/types';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@Domain/Time/units';
 import type { DeviceClock } from '@Services/Clock/DeviceClock';
 
@@ -68,12 +69,15 @@ function createPastDay(clock: DeviceClock, random: Random, daysAgo: number): Usa
   return intervals;
 }
 
-/** The visits end just before now. Those that would start before midnight are left out. */
-function createToday(clock: DeviceClock): UsageInterval[] {
-  const { date, minute: currentMinute } = clock.toLocalTime(clock.getInstant().epochMs);
+/** The visits end at the current time of day. Those that would start before `date` are left out. */
+function createVisitsUntilNow(
+  clock: DeviceClock,
+  date: IsoDate,
+  visits: readonly Visit[],
+): UsageInterval[] {
   const intervals: UsageInterval[] = [];
-  let minute = currentMinute;
-  for (const visit of [...VISITS_TODAY].reverse()) {
+  let { minute } = clock.toLocalTime(clock.getInstant().epochMs);
+  for (const visit of [...visits].reverse()) {
     minute -= visit[1] + GAP_TODAY_MINUTES;
     if (minute >= 0) {
       intervals.unshift(createInterval(visit, clock.toEpochMs(date, minute)));
@@ -84,8 +88,18 @@ function createToday(clock: DeviceClock): UsageInterval[] {
 
 export function createSampleUsage(clock: DeviceClock): UsageInterval[] {
   const random = createRandom(SEED);
-  const pastDays = Array.from({ length: SAMPLE_USAGE_DAY_COUNT }, (_, index) =>
+  const { date: today, minute } = clock.toLocalTime(clock.getInstant().epochMs);
+  const yesterday = addDays(today, -1);
+  const earlierDays = Array.from({ length: SAMPLE_USAGE_DAY_COUNT - 1 }, (_, index) =>
     createPastDay(clock, random, SAMPLE_USAGE_DAY_COUNT - index),
   );
-  return [...pastDays.flat(), ...createToday(clock)];
+  // Insights compares today with the same hours of yesterday, so the two days start alike.
+  return [
+    ...earlierDays.flat(),
+    ...createVisitsUntilNow(clock, yesterday, [['Video', 20], ...VISITS_TODAY]),
+    ...createPastDay(clock, random, 1).filter(
+      ({ startMs }) => startMs >= clock.toEpochMs(yesterday, minute),
+    ),
+    ...createVisitsUntilNow(clock, today, VISITS_TODAY),
+  ];
 }

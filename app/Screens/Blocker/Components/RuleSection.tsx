@@ -33,7 +33,7 @@ export function RuleSection(): ReactElement {
       <EmptyState
         illustration="shield"
         title="Choose an app to limit"
-        message="Give it a daily limit, quiet hours, or block it while you focus."
+        message="Give it a daily limit or quiet hours, or block it while you focus."
         action={addAction}
       />
     );
