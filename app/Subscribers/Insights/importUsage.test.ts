@@ -1,4 +1,5 @@
 import { createTestRuntime, flushPromises } from '@test/createTestRuntime';
+import { toPickedDocument } from '@test/factories/backup';
 import { arrangeVisits, buildInterval, minutes } from '@test/factories/usage';
 import { getScreenMinutes, openApp, returnHome, visitApp } from '@test/usageActions';
 import fc from 'fast-check';
@@ -156,16 +157,20 @@ describe('clock and time zone', () => {
 });
 
 describe('restore', () => {
-  it('imports the time since the restored backup once', async () => {
-    const runtime = await startWithVisits([['Video', '2027-01-12T09:00', 25]]);
-    const snapshot = runtime.stores.database.readSnapshot();
-    await visitApp(runtime, 'Video', 5);
+  it.each([true, false])(
+    'counts each visit once: includesUsageHistory %s',
+    async (includesUsageHistory) => {
+      const runtime = await startWithVisits([['Video', '2027-01-12T09:00', 25]]);
+      const { backup } = runtime.stores;
+      const { content } = backup.createBackup(includesUsageHistory).file;
+      await visitApp(runtime, 'Video', 5);
 
-    runtime.stores.database.replaceSnapshot(snapshot);
-    await returnHome(runtime);
+      backup.restore(await backup.readBackup(toPickedDocument(content)));
+      await returnHome(runtime);
 
-    expect(getScreenMinutes(runtime)).toBe(30);
-  });
+      expect(getScreenMinutes(runtime)).toBe(30);
+    },
+  );
 
   it('discards a query that a restore overtook', async () => {
     const runtime = await startWithVisits();
