@@ -66,3 +66,12 @@ test.each([
 
   expect(describeApiError(await requestCode(server.fetch))).toBe(expected);
 });
+
+test('a response body that never ends and ignores the signal is a timeout', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  const result = requestCode(async () => new Response(new ReadableStream()));
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await result).toMatchObject({ code: 'timeout' });
+});

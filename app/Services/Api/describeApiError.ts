@@ -37,7 +37,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   not_invitee: 'Only the person you invited can accept.',
   plan_not_found: 'That plan has already been removed.',
   plan_id_conflict: 'The server refused that plan. Send it again.',
-  plan_limit_reached: 'You’ve sent too many plans. Withdraw an old one first.',
+  plan_limit_reached: 'You’ve sent as many plans as a day allows. Try again tomorrow.',
   sharing_disabled: 'Sharing your weekly total is switched off.',
   week_out_of_range: 'Your phone’s date looks wrong. Check it and try again.',
   no_speech: 'Didn’t hear anything.',

@@ -30,6 +30,13 @@ function throwIfCancelled(signal: AbortSignal | undefined): void {
   }
 }
 
+/** On Android, Expo's fetch never settles the read of a body that is aborted or cut off. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('the signal was aborted')));
+  });
+}
+
 /** The timeout covers the response body too, because openapi-fetch reads it before it resolves. */
 async function callWithTimeout<Data>(
   call: ApiCall<Data>,
@@ -41,7 +48,10 @@ async function callWithTimeout<Data>(
   const timer = setTimeout(abort, TIMEOUT_MS);
   signal?.addEventListener('abort', abort);
   try {
-    const result = await call({ signal: controller.signal });
+    const result = await Promise.race([
+      call({ signal: controller.signal }),
+      rejectOnAbort(controller.signal),
+    ]);
     throwIfCancelled(signal);
     return result;
   } catch (error) {
