@@ -9,8 +9,15 @@ import {
   signInCodeSchema,
 } from './inputSchemas';
 
-test('normalizes the letter case and surrounding spaces of an email address', () => {
-  expect(v.parse(emailSchema, ' Sam.Lee+focus@Example.COM ')).toBe('sam.lee+focus@example.com');
+test.each([
+  ['mixed case and surrounding spaces', ' Sam.Lee+focus@Example.COM '],
+  ['direction marks', '\u202asam.lee+focus@example.com\u202c'],
+  ['full-width characters', 'sam.lee＋focus＠example．com'],
+  ['a display name', 'Sam Lee <sam.lee+focus@example.com>'],
+  ['a mailto scheme', 'mailto:sam.lee+focus@example.com'],
+  ['a trailing full stop', 'sam.lee+focus@example.com. '],
+])('reads an email address with %s', (_description, text) => {
+  expect(v.parse(emailSchema, text)).toBe('sam.lee+focus@example.com');
 });
 
 test.each(['', 'sam', 'sam@example', 'sam lee@example.com', 'sam@example..com'])(
@@ -20,7 +27,17 @@ test.each(['', 'sam', 'sam@example', 'sam lee@example.com', 'sam@example..com'])
   },
 );
 
-test.each(['012345', ' 012 345 ', '012-345', '012–345'])('reads the sign-in code %p', (text) => {
+test.each([
+  '012345',
+  ' 012 345 ',
+  '012-345',
+  '012–345',
+  '\u200e012345',
+  '０１２３４５',
+  '٠١٢٣٤٥',
+  '۰۱۲۳۴۵',
+  '012345 is your Evenhour sign-in code',
+])('reads the sign-in code %p', (text) => {
   expect(v.parse(signInCodeSchema, text)).toBe('012345');
 });
 
@@ -42,11 +59,17 @@ test('reads an invite code in any letter case, with a separator at any index', (
   );
 });
 
+test('reads the invite code of a pasted invitation', () => {
+  const text = 'Join “THESIS club” on Evenhour. Open Social, then Groups, and enter K7M2QX';
+
+  expect(v.parse(inviteCodeSchema, text)).toBe('K7M2QX');
+});
+
 test.each([
-  ['40 emoji', '🌅'.repeat(40), true],
-  ['41 letters', 'a'.repeat(41), false],
-  ['only spaces', '   ', false],
-])('the validity of a display name of %s is as expected', (_description, text, expected) => {
+  ['40 emoji', true, '🌅'.repeat(40)],
+  ['41 letters', false, 'a'.repeat(41)],
+  ['only spaces', false, '   '],
+])('a display name of %s has validity %p', (_description, expected, text) => {
   expect(v.is(displayNameSchema, text)).toBe(expected);
 });
 
