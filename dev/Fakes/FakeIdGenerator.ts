@@ -3,11 +3,17 @@ import { createStore } from 'zustand/vanilla';
 
 /** Returns sequential ids in UUID form. */
 export class FakeIdGenerator implements IdGenerator {
-  readonly state = createStore(() => ({ idCount: 0 }));
+  readonly state = createStore(() => ({ deviceNumber: 0, idCount: 0 }));
+
+  /** Devices that share a server need different 32-bit numbers, so that their ids differ. */
+  setDeviceNumber(deviceNumber: number): void {
+    this.state.setState({ deviceNumber });
+  }
 
   createId = (): string => {
-    const idCount = this.state.getState().idCount + 1;
-    this.state.setState({ idCount });
-    return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
+    this.state.setState(({ idCount }) => ({ idCount: idCount + 1 }));
+    const { deviceNumber, idCount } = this.state.getState();
+    const prefix = deviceNumber.toString(16).padStart(8, '0');
+    return `${prefix}-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
   };
 }

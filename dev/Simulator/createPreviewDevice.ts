@@ -41,6 +41,7 @@ function createInteractiveDevice(options: FakeDeviceOptions): FakeDevice {
 
 export function createDeviceFromSetup(setup: PhoneSetup): FakeDevice {
   const device = createInteractiveDevice(setup);
+  device.ids.setDeviceNumber(Math.floor(Math.random() * 2 ** 32));
   device.display.rotate(setup.orientation ?? 'portrait');
   device.wallpaper.setWallpaper(setup.wallpaper ?? 'dark');
   if (setup.usesRealTime) {
