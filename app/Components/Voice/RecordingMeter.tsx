@@ -22,8 +22,7 @@ export function RecordingMeter({ recording }: { recording: Recording }): ReactEl
     const timer = setInterval(() => {
       const { durationMs, level } = recording.getStatus();
       setMeter((previous) => ({
-        // A recorder that has stopped by itself reports a duration of 0.
-        durationMs: Math.max(previous.durationMs, durationMs),
+        durationMs,
         levels: [...previous.levels, level].slice(-BAR_COUNT),
       }));
     }, SAMPLE_INTERVAL_MS);

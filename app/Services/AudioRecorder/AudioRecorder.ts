@@ -1,4 +1,5 @@
 interface RecordingStatus {
+  /** Never decreases. */
   durationMs: number;
   /** The loudness since the previous call, from 0 to 1. */
   level: number;

@@ -58,6 +58,17 @@ test.each([
   expect(recording.getStatus()).toEqual({ durationMs: 700, level });
 });
 
+test('keeps the duration after the recorder has stopped by itself', async () => {
+  const getStatus = jest
+    .fn()
+    .mockReturnValueOnce({ durationMillis: 29_900 })
+    .mockReturnValueOnce({ durationMillis: 0 });
+  const recording = await createRecorder({ getStatus }).audioRecorder.start(30_000);
+  recording.getStatus();
+
+  expect(recording.getStatus().durationMs).toBe(29_900);
+});
+
 test('stop returns the recorded file', async () => {
   const recording = await createRecorder().audioRecorder.start(30_000);
 

@@ -32,6 +32,7 @@ function deleteRecordings(): void {
 async function startRecording(maxDurationMs: number): Promise<Recording> {
   const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
   let isReleased = false;
+  let durationMs = 0;
   const discard = (): void => {
     isReleased = true;
     recorder.release();
@@ -51,10 +52,12 @@ async function startRecording(maxDurationMs: number): Promise<Recording> {
     getStatus: () => {
       // The meter can sample once more before it unmounts, and a released recorder throws.
       if (isReleased) {
-        return { durationMs: 0, level: 0 };
+        return { durationMs, level: 0 };
       }
       const { durationMillis, metering = SILENCE_DBFS } = recorder.getStatus();
-      return { durationMs: durationMillis, level: Math.max(0, 1 - metering / SILENCE_DBFS) };
+      // A recorder that has stopped by itself reports a duration of 0.
+      durationMs = Math.max(durationMs, durationMillis);
+      return { durationMs, level: Math.max(0, 1 - metering / SILENCE_DBFS) };
     },
     stop: async () => {
       await recorder.stop();
