@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
@@ -24,18 +24,18 @@ async function readMailedCode(page: Page, email: string): Promise<string> {
   return (await (await getMail()).json()).code;
 }
 
-/** The server accepts only recent weeks and globally unique plan ids. */
+/** The server accepts only recent weeks, so the phone uses the real time. */
 async function signUp(phone: Phone, name: string): Promise<void> {
   const { page } = phone;
   const email = `${randomUUID()}@example.com`;
   await phone.open({ route: ['Social'], usesRealTime: true });
-  await phone.evaluate(
-    ({ device }, idCount) => device.ids.state.setState({ idCount }),
-    randomInt(1e11),
-  );
   await press(page, 'Sign in');
   await submitField(page, 'Email address', email, 'Send code');
-  await submitField(page, 'Code', await readMailedCode(page, email), 'Verify code');
+  const code = await readMailedCode(page, email);
+  await phone.pressHome();
+  await phone.navigate('Social');
+  await press(page, 'Enter your code');
+  await submitField(page, 'Code', code, 'Verify code');
   await submitField(page, 'Display name', name, 'Continue');
   await press(page, 'Share my weekly total');
 }

@@ -82,3 +82,35 @@ test('Change address returns to the entered address', async () => {
 
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('sam@example.org');
 });
+
+describe('after leaving to read the email', () => {
+  async function requestCodeAndLeave() {
+    const context = await renderSignIn({ shareFocusTotals: true });
+    await submitEmail('sam@example.com');
+    await context.app.pressHome();
+    return context;
+  }
+
+  it.each([
+    ['the Home event', (app) => app.navigate('Social')],
+    ['a restart', (app) => app.restart(['Social'])],
+  ])('the mailed code can be entered after %s', async (_cause, openSocial) => {
+    const { app, server } = await requestCodeAndLeave();
+    await openSocial(app);
+    await pressByRole('button', 'Enter your code');
+
+    await submitMailedCode(server, 'sam@example.com');
+
+    expect(app.stores.socialSession.getState().profile.displayName).toBe('Sam');
+  });
+
+  it('the sign-in starts again once the code has expired', async () => {
+    const { app } = await requestCodeAndLeave();
+    await app.advanceTime({ minutes: 11 });
+    await app.navigate('Social');
+
+    await pressByRole('button', 'Sign in');
+
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+  });
+});

@@ -3,11 +3,10 @@ import { FormScreen } from '@Components/Screen';
 import { DisplayNameForm } from '@Components/Social/DisplayNameForm';
 import { SingleFieldForm } from '@Components/Social/SingleFieldForm';
 import { UnavailableState } from '@Components/Social/UnavailableState';
-import { useServices } from '@Contexts/RuntimeContext';
+import { useServices, useStores } from '@Contexts/RuntimeContext';
 import { emailSchema } from '@Domain/Social/inputSchemas';
 import type { Profile } from '@Domain/Social/socialRecords';
 import { useNavigation } from '@react-navigation/native';
-import type { ApiClient } from '@Services/Api/ApiClient';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
@@ -18,10 +17,11 @@ import { StepHeading } from './Components/StepHeading';
 
 type Step = 'email' | 'code' | 'name' | 'sharing';
 
-function SignInSteps({ api }: { api: ApiClient }): ReactElement {
+function SignInSteps(): ReactElement {
   const navigation = useNavigation();
-  const [step, setStep] = useState<Step>('email');
-  const [email, setEmail] = useState('');
+  const { signInRequest } = useStores();
+  const [email, setEmail] = useState(() => signInRequest.getPendingEmail() ?? '');
+  const [step, setStep] = useState<Step>(email === '' ? 'email' : 'code');
 
   function closeScreen(): void {
     // The user may have left while the last request was in progress.
@@ -31,7 +31,7 @@ function SignInSteps({ api }: { api: ApiClient }): ReactElement {
   }
 
   async function requestCode(address: string): Promise<void> {
-    await api.requestSignInCode(address);
+    await signInRequest.requestCode(address);
     setEmail(address);
     setStep('code');
   }
@@ -72,7 +72,6 @@ function SignInSteps({ api }: { api: ApiClient }): ReactElement {
     case 'code':
       return (
         <CodeStep
-          api={api}
           email={email}
           onChangeEmail={() => setStep('email')}
           onSignedIn={continueAfterSignIn}
@@ -99,7 +98,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <FormScreen header={<BackHeader title="Sign in" />}>
-      {api === null ? <UnavailableState /> : <SignInSteps api={api} />}
+      {api === null ? <UnavailableState /> : <SignInSteps />}
     </FormScreen>
   );
 }

@@ -4,10 +4,12 @@ import type { StoreDependencies } from '@Stores/storeDependencies';
 import * as v from 'valibot';
 
 import { createSessionStore, type SessionStore } from './sessionStore';
+import { createSignInRequestStore, type SignInRequestStore } from './signInRequestStore';
 import { createSocialCacheStore, type SocialCacheStore } from './socialCacheStore';
 import { createVoiceCaptureStore, type VoiceCaptureStore } from './voiceCaptureStore';
 
 export interface SocialStores {
+  signInRequest: SignInRequestStore;
   socialSession: SessionStore;
   socialCache: SocialCacheStore;
   socialNotices: StoredList<Notice>;
@@ -28,6 +30,7 @@ export function createSocialStores(dependencies: StoreDependencies): SocialStore
   return {
     socialSession,
     socialNotices,
+    signInRequest: createSignInRequestStore(dependencies),
     socialCache: createSocialCacheStore(dependencies, socialSession),
     voiceCapture: createVoiceCaptureStore(dependencies),
     voiceConsent: database.openValue({

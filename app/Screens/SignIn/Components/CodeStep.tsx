@@ -5,8 +5,8 @@ import { SPACING } from '@Constants/layout';
 import { useStores } from '@Contexts/RuntimeContext';
 import { signInCodeSchema } from '@Domain/Social/inputSchemas';
 import type { Profile } from '@Domain/Social/socialRecords';
-import type { ApiClient } from '@Services/Api/ApiClient';
 import { describeApiError } from '@Services/Api/describeApiError';
+import { CODE_LIFETIME_MINUTES } from '@Stores/Social/signInRequestStore';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,24 +14,25 @@ import { StyleSheet, View } from 'react-native';
 import { StepHeading } from './StepHeading';
 
 interface CodeStepProps {
-  api: ApiClient;
   email: string;
   onChangeEmail(): void;
   onSignedIn(profile: Profile): void;
 }
 
-export function CodeStep({ api, email, onChangeEmail, onSignedIn }: CodeStepProps): ReactElement {
-  const { socialSession } = useStores();
+export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactElement {
+  const { signInRequest, socialSession } = useStores();
   const [isResending, setIsResending] = useState(false);
 
   async function verifyCode(code: string): Promise<void> {
-    onSignedIn(await socialSession.signIn(email, code));
+    const profile = await socialSession.signIn(email, code);
+    signInRequest.clear();
+    onSignedIn(profile);
   }
 
   async function resendCode(): Promise<void> {
     setIsResending(true);
     try {
-      await api.requestSignInCode(email);
+      await signInRequest.requestCode(email);
       showToast('A new code is on its way');
     } catch (error) {
       showToast(describeApiError(error), { isError: true });
@@ -45,11 +46,12 @@ export function CodeStep({ api, email, onChangeEmail, onSignedIn }: CodeStepProp
       <StepHeading
         icon={KeyRound}
         title="Check your email"
-        message={`We sent a 6-digit code to ${email}. It works for 10 minutes.`}
+        message={`We sent a 6-digit code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
       />
       <SingleFieldForm
         label="Code"
         size="large"
+        hint="You can leave to read it, then come back to Social."
         schema={signInCodeSchema}
         inputMode="numeric"
         autoComplete="one-time-code"
