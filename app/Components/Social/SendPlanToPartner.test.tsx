@@ -44,6 +44,17 @@ test('offline, says that the plan will be sent later', async () => {
   ).toBeOnTheScreen();
 });
 
+test('offline, queues the same plan once', async () => {
+  const { app } = await renderShareSheet('active');
+  await runAndSettle(() => app.device.network.setOnline(false));
+  await pressByRole('button', /Send to Noor/);
+  await pressByRole('button', 'Share plan');
+
+  await pressByRole('button', /Send to Noor/);
+
+  expect(app.stores.socialSession.getState().queuedPlans).toHaveLength(1);
+});
+
 test('does not offer a pending partner', async () => {
   await renderShareSheet('pending');
 

@@ -4,6 +4,7 @@ import { ListRow } from '@Components/ListRow';
 import { showToast } from '@Components/Toast/showToast';
 import { trySave } from '@Components/Toast/trySave';
 import { useServices, useStores } from '@Contexts/RuntimeContext';
+import { addQueuedPlan } from '@Domain/Social/account';
 import { listActivePartners } from '@Domain/Social/overview';
 import { MAX_SHARED_TASK_COUNT, toSharedTask } from '@Domain/Social/sharedTasks';
 import type { PublicProfile, SharedTask } from '@Domain/Social/socialRecords';
@@ -44,12 +45,7 @@ export function SendPlanToPartner({
 
   function queuePlan(recipient: PublicProfile): void {
     const plan = { id: ids.createId(), recipient, date, tasks: tasks.map(toSharedTask) };
-    const isQueued = trySave(() =>
-      socialSession.update((current) => ({
-        ...current,
-        queuedPlans: [...current.queuedPlans, plan],
-      })),
-    );
+    const isQueued = trySave(() => socialSession.update((current) => addQueuedPlan(current, plan)));
     if (isQueued) {
       showToast(
         isConnectionError(error)

@@ -38,6 +38,7 @@ export type Account = v.InferOutput<typeof accountSchema>;
 
 export const noticeSchema = v.variant('type', [
   v.object({ type: v.literal('sessionExpired') }),
+  v.object({ type: v.literal('totalsNotDeleted') }),
   v.object({
     type: v.literal('planNotSent'),
     recipientName: v.string(),
@@ -58,7 +59,7 @@ export function isSharingTotals(account: Account): boolean {
 }
 
 export function isTotalDeletionPending(account: Account): boolean {
-  return account.queuedSharingChoice === false;
+  return account.queuedSharingChoice === false && account.profile.shareFocusTotals;
 }
 
 /** The server holds no totals for a profile that does not share them. */
@@ -67,10 +68,27 @@ export function applyProfile(account: Account, profile: Profile): Account {
   return { ...account, profile, uploadedTotals };
 }
 
+/** Ignores `plan` when the queue has the same tasks for the same recipient and date. */
+export function addQueuedPlan(account: Account, plan: QueuedPlan): Account {
+  const serializeContent = ({ recipient, date, tasks }: QueuedPlan): string =>
+    JSON.stringify([recipient.userId, date, tasks]);
+  return account.queuedPlans.map(serializeContent).includes(serializeContent(plan))
+    ? account
+    : { ...account, queuedPlans: [...account.queuedPlans, plan] };
+}
+
 export function removeQueuedPlan(account: Account, planId: string): Account {
   return { ...account, queuedPlans: account.queuedPlans.filter(({ id }) => id !== planId) };
 }
 
 export function createPlanNotice({ recipient, date }: QueuedPlan, reason: string): Notice {
   return { type: 'planNotSent', recipientName: recipient.displayName, date, reason };
+}
+
+/** Returns a notice for each queued change that is lost when the session of `account` ends. */
+export function listSignOutNotices(account: Account): Notice[] {
+  const notices = account.queuedPlans.map((plan) =>
+    createPlanNotice(plan, 'You were signed out first.'),
+  );
+  return isTotalDeletionPending(account) ? [...notices, { type: 'totalsNotDeleted' }] : notices;
 }

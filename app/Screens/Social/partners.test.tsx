@@ -136,6 +136,18 @@ describe('a sent plan', () => {
 
     expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
   });
+
+  it('is never uploaded when it is cancelled while offline', async () => {
+    const setup = createPartnerSetup();
+    const app = await renderPartners(setup);
+    await runAndSettle(() => app.device.network.setOnline(false));
+    await runAndSettle(() => queuePlan(app.stores, setup.noor));
+    await pressByRole('button', 'Cancel the plan for Noor');
+
+    await runAndSettle(() => app.device.network.setOnline(true));
+
+    expect(setup.server.plans).toEqual([]);
+  });
 });
 
 describe('the badge of the Social button', () => {

@@ -3,7 +3,7 @@ import {
   accountSchema,
   applyProfile,
   createAccount,
-  createPlanNotice,
+  listSignOutNotices,
   type Notice,
 } from '@Domain/Social/account';
 import type { Profile } from '@Domain/Social/socialRecords';
@@ -50,9 +50,9 @@ export function createSessionStore(
     }
   }
 
-  function listUnsentPlanNotices(): Notice[] {
-    const queuedPlans = store.getState()?.queuedPlans ?? [];
-    return queuedPlans.map((plan) => createPlanNotice(plan, 'You were signed out first.'));
+  function listQueueNotices(): Notice[] {
+    const account = store.getState();
+    return account === null ? [] : listSignOutNotices(account);
   }
 
   function endSession(newNotices: Notice[]): void {
@@ -74,10 +74,20 @@ export function createSessionStore(
       onTokenRenewed: (token) => logRejection('Token renewal', tokenStorage.save(token)),
       onTokenRejected: () => {
         if (!signal.aborted) {
-          endSession([{ type: 'sessionExpired' }, ...listUnsentPlanNotices()]);
+          endSession([{ type: 'sessionExpired' }, ...listQueueNotices()]);
         }
       },
     });
+  }
+
+  async function signOut(): Promise<void> {
+    // An unreadable keystore must not prevent the sign-out.
+    const token = await tokenStorage.read().catch(() => null);
+    endSession(listQueueNotices());
+    if (token !== null) {
+      // Offline, the token is not revoked; no copy of it remains, and it expires.
+      services.api?.revokeToken(token).catch(() => undefined);
+    }
   }
 
   return {
@@ -89,20 +99,16 @@ export function createSessionStore(
       update((account) => ({ ...account, queuedSharingChoice: isSharing })),
     signIn: async (email, code) => {
       const { token, profile } = await getAvailableApi(services).verifySignInCode(email, code);
+      // A late response to an earlier attempt can have started a session in the meantime.
+      if (store.getState() !== null) {
+        await signOut();
+      }
       await tokenStorage.save(token);
       notices.save([]);
       save(createAccount(profile));
       return profile;
     },
-    signOut: async () => {
-      // An unreadable keystore must not prevent the sign-out.
-      const token = await tokenStorage.read().catch(() => null);
-      endSession(listUnsentPlanNotices());
-      if (token !== null) {
-        // Offline, the token is not revoked; no copy of it remains, and it expires.
-        services.api?.revokeToken(token).catch(() => undefined);
-      }
-    },
+    signOut,
     deleteAccount: async () => {
       await getApi().deleteAccount();
       endSession([]);

@@ -59,6 +59,18 @@ describe.each([
     );
   });
 
+  it('tells the user that an opt-out did not reach the server', async () => {
+    const context = await startWithQueuedUploads();
+    context.device.network.setOnline(false);
+    context.stores.socialSession.setSharing(false);
+    await flushPromises();
+    context.device.network.setOnline(true);
+
+    await endSession(context);
+
+    expect(context.stores.socialNotices.getState()).toContainEqual({ type: 'totalsNotDeleted' });
+  });
+
   it('is followed by no upload', async () => {
     const context = await startWithQueuedUploads();
     await endSession(context);
@@ -114,6 +126,15 @@ test('a client of an ended session sends nothing under the next account', async 
   await expect(previousApi.deleteAccount()).rejects.toMatchObject({ code: 'cancelled' });
 });
 
+test('a sign-in that replaces a session clears the cache of that session', async () => {
+  const { stores, server, noor } = await startSignedIn();
+  await stores.socialCache.refresh();
+
+  await signInAs(stores, server, noor);
+
+  expect(stores.socialCache.getState().overview).toBeNull();
+});
+
 test('a renewed token replaces the stored token', async () => {
   const { stores, server, device } = await startSignedIn();
   renewTokens(server, 'getProfile');
@@ -144,8 +165,8 @@ test('no social or voice record is in a backup', async () => {
   const { stores } = await startSignedIn();
 
   const scopes = stores.database.definitions
-    .filter(({ key }) => /^(social|voice)/.test(key))
+    .filter(({ key }) => /^(social|voice|signIn)/.test(key))
     .map(({ backupScope }) => backupScope);
 
-  expect(scopes).toEqual(['never', 'never', 'never', 'never']);
+  expect(scopes).toEqual(['never', 'never', 'never', 'never', 'never']);
 });

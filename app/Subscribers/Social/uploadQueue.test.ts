@@ -156,6 +156,28 @@ describe('turning sharing off', () => {
     expect(user.minutesByWeek).toEqual({ '2027-01-11': 25 });
   });
 
+  it('and on again after a lost response uploads the totals again', async () => {
+    const { runtime, stores, server, user } = await startWithUploadedTotal();
+    const stopDelaying = server.delay('updateProfile');
+    await runAndFlush(() => stores.socialSession.setSharing(false));
+    await runtime.advanceTime({ seconds: 10 });
+    stopDelaying();
+
+    await runAndFlush(() => stores.socialSession.setSharing(true));
+
+    expect(user.minutesByWeek).toEqual({ '2027-01-11': 25 });
+  });
+
+  it('leaves no deletion pending when the opt-in never reached the server', async () => {
+    const { stores, device } = await startSignedIn();
+    device.network.setOnline(false);
+    await runAndFlush(() => stores.socialSession.setSharing(true));
+
+    await runAndFlush(() => stores.socialSession.setSharing(false));
+
+    expect(isTotalDeletionPending(stores.socialSession.getState())).toBe(false);
+  });
+
   it('is not undone by a profile response that was already in transit', async () => {
     const { stores, server } = await startWithUploadedTotal();
     const releaseResponse = server.delay('getProfile');

@@ -20,7 +20,10 @@ type Upload = () => Promise<void>;
 async function uploadSharingChoice({ socialSession }: AppStores, choice: boolean): Promise<void> {
   const profile = await socialSession.getApi().updateProfile({ shareFocusTotals: choice });
   socialSession.update((account) => ({
-    ...applyProfile(account, profile),
+    ...account,
+    profile,
+    // An opt-out whose response was lost has deleted the totals, even if `choice` is now true.
+    uploadedTotals: [],
     // The user may have changed the choice again during the request.
     queuedSharingChoice:
       account.queuedSharingChoice === choice ? null : account.queuedSharingChoice,

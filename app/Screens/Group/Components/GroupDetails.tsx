@@ -50,7 +50,7 @@ export function GroupDetails({ group, userId }: { group: Group; userId: string }
       isDestructive: true,
     });
     if (isConfirmed) {
-      await runAction((api) => api.removeGroupMember(group.id, memberId), `${displayName} removed`);
+      await runAction((api) => api.removeGroupMember(group.id, memberId), `Removed ${displayName}`);
     }
   }
 
@@ -82,7 +82,7 @@ export function GroupDetails({ group, userId }: { group: Group; userId: string }
     return (
       <ListRow
         key={member.userId}
-        title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}
+        title={isCurrentUser ? `You (${member.displayName})` : member.displayName}
         value={member.userId === group.ownerId ? 'Owner' : undefined}
         leading={<Avatar name={member.displayName} isCurrentUser={isCurrentUser} />}
         control={isOwner && !isCurrentUser ? removeButton : null}

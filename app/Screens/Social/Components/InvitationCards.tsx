@@ -28,7 +28,7 @@ function InvitationCard({ invitation, isSharing }: InvitationCardProps): ReactEl
       <View style={styles.heading}>
         <Avatar name={name} />
         <Text weight="semibold" style={styles.title}>
-          {name} wants to be your partner
+          Partner invitation from {name}
         </Text>
       </View>
       <Text variant="detail">
@@ -53,7 +53,10 @@ function InvitationCard({ invitation, isSharing }: InvitationCardProps): ReactEl
           accessibilityLabel={`Accept ${name}`}
           isDisabled={isPending}
           onPress={() =>
-            runAction((api) => api.acceptPartnership(invitation.id), `${name} is now your partner`)
+            runAction(
+              (api) => api.acceptPartnership(invitation.id),
+              `You’re now partners with ${name}`,
+            )
           }
         />
       </View>

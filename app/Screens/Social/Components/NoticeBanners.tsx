@@ -11,6 +11,9 @@ function describeNotice(notice: Notice, formatter: TimeFormatter): string {
   if (notice.type === 'sessionExpired') {
     return 'You’ve been signed out, and uploads have stopped.';
   }
+  if (notice.type === 'totalsNotDeleted') {
+    return 'You were signed out before your totals were deleted, so sharing is still on. Sign in and turn it off again.';
+  }
   const date = formatter.formatDate(notice.date, 'short');
   return `Your plan for ${date} wasn’t sent to ${notice.recipientName}. ${notice.reason}`;
 }

@@ -21,10 +21,10 @@ import { type ReactElement, useState } from 'react';
 function describeInvitationResult(partnership: Partnership): string {
   const name = partnership.partner.displayName;
   if (partnership.status === 'active') {
-    return `${name} is already your partner`;
+    return `You’re already partners with ${name}`;
   }
   return isIncomingInvitation(partnership)
-    ? `${name} has already invited you`
+    ? `You already have an invitation from ${name}`
     : `Invitation sent to ${name}`;
 }
 

@@ -1,7 +1,11 @@
+import { IconButton } from '@Components/IconButton';
 import { ListGroup } from '@Components/ListGroup';
 import { ListRow } from '@Components/ListRow';
 import { SectionHeader } from '@Components/SectionHeader';
 import { Text } from '@Components/Text';
+import { trySave } from '@Components/Toast/trySave';
+import { useStores } from '@Contexts/RuntimeContext';
+import { removeQueuedPlan } from '@Domain/Social/account';
 import { listActivePartners } from '@Domain/Social/overview';
 import type { SharedPlan } from '@Domain/Social/socialRecords';
 import { useTimeFormatter } from '@Hooks/useTimeFormatter';
@@ -9,12 +13,14 @@ import { formatCount } from '@Utils/formatCount';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 
 import { PlanSheet } from './PlanSheet';
 import type { TabProps } from './tabProps';
 
 export function PlanSections({ account, overview }: TabProps): ReactElement {
+  const { socialSession } = useStores();
   const formatter = useTimeFormatter();
   const [openPlanId, setOpenPlanId] = useState<string | null>(null);
   const { received, sent } = overview.plans;
@@ -25,6 +31,10 @@ export function PlanSections({ account, overview }: TabProps): ReactElement {
 
   function describePlan({ date, tasks }: Pick<SharedPlan, 'date' | 'tasks'>): string {
     return `${formatter.formatDate(date, 'short')} · ${formatCount(tasks.length, 'task')}`;
+  }
+
+  function cancelPlan(planId: string): void {
+    trySave(() => socialSession.update((current) => removeQueuedPlan(current, planId)));
   }
 
   return (
@@ -55,8 +65,19 @@ export function PlanSections({ account, overview }: TabProps): ReactElement {
                 icon={CalendarClock}
                 title={`To ${plan.recipient.displayName}`}
                 subtitle={describePlan(plan)}
-                value="Not sent yet"
-              />
+                control={
+                  <IconButton
+                    variant="raised"
+                    icon={X}
+                    label={`Cancel the plan for ${plan.recipient.displayName}`}
+                    onPress={() => cancelPlan(plan.id)}
+                  />
+                }
+              >
+                <Text variant="detail" tone="warning">
+                  Not sent yet
+                </Text>
+              </ListRow>
             ))}
             {sent.map((plan) => (
               <ListRow

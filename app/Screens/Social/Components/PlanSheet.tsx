@@ -77,7 +77,7 @@ export function PlanSheet({ plan, isReceived, onClose }: PlanSheetProps): ReactE
     <Sheet
       isVisible
       title={
-        isReceived ? `${plan.owner.displayName}’s plan` : `Sent to ${plan.recipient.displayName}`
+        isReceived ? `Plan from ${plan.owner.displayName}` : `Sent to ${plan.recipient.displayName}`
       }
       subtitle={formatter.formatDate(plan.date, 'long')}
       onClose={onClose}
