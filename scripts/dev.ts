@@ -1,6 +1,8 @@
+import { env } from 'node:process';
+
 import concurrently from 'concurrently';
 
-const { API_PORT, METRO_PORT, PREVIEW_PORT } = process.env;
+const { API_PORT, METRO_PORT, PREVIEW_PORT } = env;
 
 const apiUrl = `http://127.0.0.1:${API_PORT}`;
 const expoEnvironment = { EXPO_PUBLIC_API_URL: apiUrl, EXPO_OFFLINE: '1', BROWSER: 'none' };
