@@ -5,6 +5,7 @@ import { chooseAppAction, setSlider } from '@test/launcherInteractions';
 import { renderApp, runAndSettle } from '@test/renderApp';
 import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 const VIDEO_PACKAGE_NAME = 'com.example.video';
 
@@ -28,6 +29,24 @@ async function renderDelaySheet({ isStrict }) {
 
 const getDelays = ({ stores }) =>
   stores.launcherPrefs.launchDelays.getState().map((delay) => delay.seconds);
+
+function rotateWindow() {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: window.height, height: window.width } });
+}
+
+describe('rotation', () => {
+  afterEach(() => runAndSettle(rotateWindow));
+
+  it('continues the countdown', async () => {
+    const app = await renderCountdown();
+    await app.advanceTime({ seconds: 4 });
+
+    await runAndSettle(rotateWindow);
+
+    expect(screen.getByRole('timer', { name: '6 seconds' })).toBeOnTheScreen();
+  });
+});
 
 describe('opening an app with a delay', () => {
   it.each(['Home', 'AppList'])('shows the countdown after a tap on %s', async (routeName) => {

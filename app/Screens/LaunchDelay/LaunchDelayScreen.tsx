@@ -19,9 +19,9 @@ import { useStore } from 'zustand';
 
 import { DelayRing } from './Components/DelayRing';
 import { TaskReminder } from './Components/TaskReminder';
+import { useDelayCountdown } from './Hooks/useDelayCountdown';
 import { useRecordDismissal } from './Hooks/useRecordDismissal';
 
-const RING_SIZE = 210;
 /** The height of a large Button, reserved so that nothing moves when "Open" appears. */
 const OPEN_BUTTON_HEIGHT = 54;
 
@@ -35,7 +35,8 @@ interface DelayViewProps {
 function DelayView({ app, delaySeconds, onOpen, onDismiss }: DelayViewProps): ReactElement {
   const nextTask = useNextTask();
   const isLandscape = useIsLandscape();
-  const [hasFinished, setHasFinished] = useState(false);
+  const countdown = useDelayCountdown(delaySeconds);
+  const hasFinished = countdown.remainingSeconds === 0;
 
   useEffect(() => {
     if (hasFinished) {
@@ -62,17 +63,7 @@ function DelayView({ app, delaySeconds, onOpen, onDismiss }: DelayViewProps): Re
 
   return (
     <ScrollScreen footer={buttons}>
-      <SplitLayout
-        isCentered
-        heading={heading}
-        figure={
-          <DelayRing
-            delaySeconds={delaySeconds}
-            size={RING_SIZE}
-            onFinish={() => setHasFinished(true)}
-          />
-        }
-      >
+      <SplitLayout isCentered heading={heading} figure={<DelayRing {...countdown} />}>
         {nextTask !== null && <TaskReminder task={nextTask} />}
       </SplitLayout>
     </ScrollScreen>
