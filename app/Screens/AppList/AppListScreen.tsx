@@ -45,6 +45,11 @@ export function AppListScreen(): ReactElement {
   const getStatus = useAppStatuses(apps);
   const isSearching = query.trim() !== '';
 
+  // The menu closes when its app is uninstalled.
+  if (menu !== null && !allApps.some((app) => app.key === menu.app.key)) {
+    setMenu(null);
+  }
+
   const openMenu = useCallback(
     (app: LauncherApp) => {
       Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import { createInstalledApp } from '@dev/Fakes/placeholderApps';
 import { EIGHT_APP_LABELS, getPinLabels, pinApps } from '@test/factories/launcher';
 import { chooseAppAction, openAppMenu } from '@test/launcherInteractions';
-import { renderApp } from '@test/renderApp';
+import { renderApp, runAndSettle } from '@test/renderApp';
 import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
@@ -149,6 +149,15 @@ describe('other actions', () => {
     expect(device.systemScreens.requests).toEqual([
       { type: 'appInfo', packageName: 'com.example.bank' },
     ]);
+  });
+
+  it('closes the menu of an app that is uninstalled meanwhile', async () => {
+    const { installedApps } = (await renderAppList()).device;
+    await openAppMenu('Bank');
+
+    await runAndSettle(() => installedApps.uninstall(installedApps.getApp('Bank')));
+
+    expect(screen.queryByText('Pin to Home')).not.toBeOnTheScreen();
   });
 
   it('removes an uninstalled app from the list', async () => {

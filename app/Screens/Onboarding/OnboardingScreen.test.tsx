@@ -23,6 +23,16 @@ it.each(['purpose', 'distractions'] as const)('skips to Home from the %s step', 
   expect(app.getRouteName()).toBe('Home');
 });
 
+it('skips to Home when the progress cannot be saved', async () => {
+  const app = await renderStep('home');
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  app.device.storage.failFromWrite(1);
+
+  await pressByRole('button', 'Skip');
+
+  expect(app.getRouteName()).toBe('Home');
+});
+
 it('reaches Home through every step without a choice or a grant', async () => {
   const app = await renderStep('purpose');
 

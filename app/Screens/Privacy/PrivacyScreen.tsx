@@ -45,7 +45,7 @@ const SECTIONS = [
         icon: Mic,
         title: 'A voice recording',
         subtitle:
-          'Goes through Evenhour’s server to an outside transcription service. Evenhour keeps neither the audio nor the transcript.',
+          'Goes to Evenhour’s server with your local date and time, then to an outside transcription service. Evenhour keeps neither the audio nor the transcript.',
       },
       {
         icon: Mail,

@@ -50,8 +50,8 @@ export function RecoveryScreen({ services, onRetry }: RecoveryScreenProps): Reac
     );
   }
 
-  const header = (
-    <View style={styles.header}>
+  const explanation = (
+    <>
       <Text role="heading" variant="title">
         Something went wrong
       </Text>
@@ -67,6 +67,12 @@ export function RecoveryScreen({ services, onRetry }: RecoveryScreenProps): Reac
           style={styles.action}
         />
       </View>
+    </>
+  );
+  // A search hides the explanation, so that its results are above the keyboard.
+  const header = (
+    <View style={styles.header}>
+      {query === '' && explanation}
       <SearchField label="Search apps" value={query} onChangeText={setQuery} />
     </View>
   );

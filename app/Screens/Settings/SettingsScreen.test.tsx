@@ -35,6 +35,12 @@ it('opens the Home look sheet on Home', async () => {
   expect(screen.getByRole('heading', { name: 'Home look' })).toBeOnTheScreen();
 });
 
+it('does not offer Home look while onboarding takes the place of Home', async () => {
+  await renderApp({ route: ['Settings'], isOnboardingComplete: false });
+
+  expect(screen.queryByRole('button', { name: /^Home look/ })).not.toBeOnTheScreen();
+});
+
 it('shows the date of the last backup', async () => {
   await renderApp({
     route: ['Settings'],

@@ -29,7 +29,9 @@ const THEME_OPTIONS = [
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { theme, permissions, installedApps } = useStores();
+  const { theme, permissions, installedApps, onboarding } = useStores();
+  // A shortcut can lead here during onboarding, when the Home route does not exist.
+  const hasHomeRoute = useStore(onboarding, (state) => state.isComplete);
   const themePreference = useStore(theme);
   const states = useStore(permissions, (state) => state.states);
   const hiddenCount = useStore(
@@ -53,12 +55,14 @@ export function SettingsScreen(): ReactElement {
 
       <SectionHeader title="Home screen" />
       <ListGroup>
-        <ListRow
-          icon={SlidersHorizontal}
-          title="Home look"
-          subtitle="Text, wallpaper and pinned apps"
-          onPress={() => navigation.navigate('Home', { opensHomeLook: true }, { pop: true })}
-        />
+        {hasHomeRoute && (
+          <ListRow
+            icon={SlidersHorizontal}
+            title="Home look"
+            subtitle="Text, wallpaper and pinned apps"
+            onPress={() => navigation.navigate('Home', { opensHomeLook: true }, { pop: true })}
+          />
+        )}
         <ListRow
           icon={EyeOff}
           title="Hidden apps"

@@ -43,7 +43,7 @@ export const AppRow = memo(function AppRow({
           {app.displayLabel}
         </Text>
         {app.isWorkProfile && (
-          <Text variant="detail" tone="secondary">
+          <Text variant="detail" tone="secondary" style={styles.profile}>
             · Work
           </Text>
         )}
@@ -68,4 +68,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   label: { flexShrink: 1 },
+  profile: { flexShrink: 0 },
 });

@@ -16,7 +16,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { PickerStep } from './StepLayouts';
+import { ListStep } from './StepLayouts';
 
 export function DistractionsStep(): ReactElement {
   const { ids } = useServices();
@@ -35,7 +35,7 @@ export function DistractionsStep(): ReactElement {
   }
 
   return (
-    <PickerStep title="Block during focus" message="These apps wait until your session ends.">
+    <ListStep title="Block during focus" message="These apps wait until your session ends.">
       <AppPickerList
         selectionMode="multiple"
         selectedPackageNames={blockedPackageNames}
@@ -50,7 +50,7 @@ export function DistractionsStep(): ReactElement {
           style={styles.banner}
         />
       )}
-    </PickerStep>
+    </ListStep>
   );
 }
 

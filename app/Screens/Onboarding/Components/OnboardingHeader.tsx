@@ -33,7 +33,13 @@ export function OnboardingHeader(): ReactElement {
           />
         </View>
       )}
-      <Button variant="text" color={colors.textSecondary} label="Skip" onPress={complete} />
+      <Button
+        variant="text"
+        color={colors.textSecondary}
+        label="Skip"
+        onPress={complete}
+        style={styles.skip}
+      />
     </View>
   );
 }
@@ -43,9 +49,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingLeft: SCREEN_MARGIN,
-    paddingRight: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
   },
+  skip: { alignItems: 'flex-end' },
   tall: { minHeight: 60 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   // Aligns the chevron, not its touch target, with the screen margin.

@@ -1,23 +1,24 @@
 import { PermissionChecklist } from '@Components/Permissions/PermissionChecklist';
-import { SCREEN_MARGIN, SPACING } from '@Constants/layout';
+import { SPACING } from '@Constants/layout';
 import { PERMISSION_KEYS } from '@Domain/Launcher/permission';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { StepHeading } from './StepLayouts';
+import { ListStep } from './StepLayouts';
 
 // The home role has its own step, and the microphone is requested on first use.
 const CHECKLIST_KEYS = PERMISSION_KEYS.filter((key) => key !== 'home' && key !== 'microphone');
 
 export function PermissionsStep(): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <StepHeading title="Allow what you need" message="What Evenhour sees stays on this phone." />
-      <PermissionChecklist keys={CHECKLIST_KEYS} />
-    </ScrollView>
+    <ListStep title="Allow what you need" message="What Evenhour sees stays on this phone.">
+      <ScrollView contentContainerStyle={styles.content}>
+        <PermissionChecklist keys={CHECKLIST_KEYS} />
+      </ScrollView>
+    </ListStep>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  content: { flexGrow: 1, gap: SPACING.md },
 });

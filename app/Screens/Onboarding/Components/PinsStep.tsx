@@ -4,17 +4,17 @@ import { MAX_PIN_COUNT } from '@Domain/Launcher/pins';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { PickerStep } from './StepLayouts';
+import { ListStep } from './StepLayouts';
 
 export function PinsStep(): ReactElement {
   const pinCount = useStore(useStores().launcherPrefs.pins, (pins) => pins.length);
 
   return (
-    <PickerStep
+    <ListStep
       title="Pin your essentials"
       message={`${pinCount} of ${MAX_PIN_COUNT} on Home. The rest are a swipe away.`}
     >
       <PinPickerList />
-    </PickerStep>
+    </ListStep>
   );
 }

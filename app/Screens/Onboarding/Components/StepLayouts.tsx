@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 /** Heights in dp, at a font scale of 1, below which a layout drops its optional part. */
 const MIN_HEIGHT_FOR_PICTURE = 500;
-const MIN_HEIGHT_FOR_PICKER_MESSAGE = 600;
+const MIN_HEIGHT_FOR_LIST_MESSAGE = 600;
 
 interface StepProps {
   title: string;
@@ -19,7 +19,7 @@ function useScaledHeight(): number {
   return height / fontScale;
 }
 
-export function StepHeading({ title, message }: { title: string; message?: string }): ReactElement {
+function StepHeading({ title, message }: { title: string; message?: string }): ReactElement {
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="title">
@@ -55,12 +55,12 @@ export function PictureStep({ title, message, children }: StepProps): ReactEleme
 }
 
 /** A heading above or beside a list that scrolls by itself. */
-export function PickerStep({ title, message, children }: StepProps): ReactElement {
+export function ListStep({ title, message, children }: StepProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const hasMessage = useScaledHeight() >= MIN_HEIGHT_FOR_PICKER_MESSAGE || isLandscape;
+  const hasMessage = useScaledHeight() >= MIN_HEIGHT_FOR_LIST_MESSAGE || isLandscape;
 
   return (
-    <View style={[styles.pickerStep, isLandscape && styles.columns]}>
+    <View style={[styles.listStep, isLandscape && styles.columns]}>
       <View style={isLandscape && styles.column}>
         <StepHeading title={title} message={hasMessage ? message : undefined} />
       </View>
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   picture: { flex: 1, minHeight: 192, justifyContent: 'center' },
   pictureTitle: { marginBottom: SPACING.md },
   pictureMessage: { lineHeight: 24 },
-  pickerStep: { flex: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  listStep: { flex: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   columns: { flexDirection: 'row', gap: SPACING.xxl },
   column: { flex: 1, justifyContent: 'center' },
 });
