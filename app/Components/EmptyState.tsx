@@ -1,4 +1,5 @@
 import { SPACING } from '@Constants/layout';
+import { useIsLandscape } from '@Hooks/useIsLandscape';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -22,18 +23,23 @@ export function EmptyState({
   action,
   style,
 }: EmptyStateProps): ReactElement {
+  const isLandscape = useIsLandscape();
+
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, isLandscape && styles.row, style]}>
       <Illustration name={illustration} />
-      <Text role="heading" variant="heading" align="center" style={styles.title}>
-        {title}
-      </Text>
-      {message ? (
-        <Text tone="secondary" align="center" style={styles.message}>
-          {message}
+      <View style={styles.texts}>
+        {' '}
+        <Text role="heading" variant="heading" align="center">
+          {title}
         </Text>
-      ) : null}
-      {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+        {message ? (
+          <Text tone="secondary" align="center" style={styles.message}>
+            {message}
+          </Text>
+        ) : null}
+        {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+      </View>{' '}
     </View>
   );
 }
@@ -43,10 +49,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.lg,
     padding: SPACING.xl,
   },
-  title: { marginTop: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.xxxl, paddingVertical: SPACING.sm },
+  texts: { maxWidth: '100%', flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
   message: { maxWidth: 320 },
   action: { minWidth: 180, marginTop: SPACING.md },
 });

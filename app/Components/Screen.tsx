@@ -1,10 +1,14 @@
 import { SCREEN_MARGIN, SPACING } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useBottomClearance } from '@Hooks/useBottomClearance';
+import { useIsLandscape } from '@Hooks/useIsLandscape';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The height of a field's error line and the submit button below it. */
+const INLINE_SUBMIT_HEIGHT = 96;
 
 interface ScreenProps {
   /** Fixed above the content: a `TabHeader` or a `BackHeader`. */
@@ -78,12 +82,14 @@ export function FormScreen({
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
+  // In landscape the keyboard leaves room for the field alone.
+  const inlineSubmitHeight = useIsLandscape() ? 0 : INLINE_SUBMIT_HEIGHT;
   const paddingBottom = footer ? SPACING.md : bottomClearance;
 
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xxl}
+        bottomOffset={(footer ? footerHeight : inlineSubmitHeight) + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}

@@ -59,10 +59,10 @@ export function SegmentedControl<Value>({
   );
 }
 
-// The track is 40 dp high inside the 48 dp touch targets.
+// The track is 40 dp high inside the 48 dp touch targets. A longer label gets a wider segment.
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', paddingHorizontal: 3, marginVertical: -SPACING.xs },
   track: { ...StyleSheet.absoluteFill, top: 4, bottom: 4, borderRadius: RADIUS.full },
-  target: { flex: 1, paddingHorizontal: SPACING.xs },
+  target: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
   selection: { ...StyleSheet.absoluteFill, top: 7, bottom: 7, borderRadius: RADIUS.full },
 });

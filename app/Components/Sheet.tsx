@@ -4,6 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsLandscape } from '@Hooks/useIsLandscape';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -16,6 +17,7 @@ import { Text } from './Text';
 
 const MAX_WIDTH = 560;
 const ANIMATION_CONFIG = { duration: DURATION_MS.long };
+const PREVIEW_MAX_HEIGHT_RATIO = 0.68;
 const CLOSED_INDEX = -1;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -27,8 +29,8 @@ export interface SheetProps {
   subtitle?: string;
   /** A text button beside the title, such as "Done". */
   action?: { label: string; onPress(): void };
-  /** False leaves the screen beneath undimmed, for a live preview. */
-  isBackdropDimmed?: boolean;
+  /** True leaves the screen beneath undimmed, with its top (in landscape, its left half) in view. */
+  hasLivePreview?: boolean;
   /** False for content with a slider: only the handle then drags the sheet. */
   isContentDraggable?: boolean;
   /**
@@ -36,8 +38,6 @@ export interface SheetProps {
    * be a scrollable of @gorhom/bottom-sheet, unless `isContentDraggable` is false.
    */
   isFullHeight?: boolean;
-  /** Limits the height to this fraction of the screen. */
-  maxHeightRatio?: number;
   /**
    * Mounted only while visible, in a portal. Keep an input's state in a component inside the sheet:
    * state outside the portal arrives one render late, which moves the cursor on Android.
@@ -77,15 +77,18 @@ function SheetLayer({
   title,
   subtitle,
   action,
-  isBackdropDimmed,
+  hasLivePreview = false,
   isContentDraggable = true,
   isFullHeight = false,
-  maxHeightRatio,
   children,
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
+  const isBelowPreview = hasLivePreview && !isLandscape;
+  const sideStyle = hasLivePreview &&
+    isLandscape && [styles.side, { marginRight: insets.right + SPACING.lg }];
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, animatedIndex.get() - CLOSED_INDEX),
@@ -102,7 +105,7 @@ function SheetLayer({
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
-          isBackdropDimmed && { backgroundColor: colors.backdrop },
+          !hasLivePreview && { backgroundColor: colors.backdrop },
           backdropStyle,
         ]}
       >
@@ -114,9 +117,11 @@ function SheetLayer({
         />
       </Animated.View>
       {/* Shrinking the container keeps any input above the keyboard, as `adjustResize` would. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, sideStyle]}>
         <View style={styles.container}>
           <BottomSheet
+            // The library keeps its position when `maxDynamicContentSize` changes on a rotation.
+            key={isBelowPreview ? 'belowPreview' : 'default'}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
@@ -127,7 +132,7 @@ function SheetLayer({
             topInset={insets.top + SPACING.lg}
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
             enableDynamicSizing={!isFullHeight}
-            maxDynamicContentSize={maxHeightRatio && height * maxHeightRatio}
+            maxDynamicContentSize={isBelowPreview ? height * PREVIEW_MAX_HEIGHT_RATIO : undefined}
             enableContentPanningGesture={isContentDraggable}
             enablePanDownToClose
             enableBlurKeyboardOnGesture
@@ -152,14 +157,14 @@ function SheetLayer({
 }
 
 /** A bottom sheet as tall as its content, with the screen margin and a 12 dp gap. */
-export function Sheet({ isBackdropDimmed = true, ...sheetProps }: SheetProps): ReactElement | null {
+export function Sheet(sheetProps: SheetProps): ReactElement | null {
   if (!sheetProps.isVisible) {
     return null;
   }
   return (
-    <Overlay isModal={isBackdropDimmed} onClose={sheetProps.onClose}>
+    <Overlay isModal={!sheetProps.hasLivePreview} onClose={sheetProps.onClose}>
       <Animated.View exiting={FadeOut.duration(DURATION_MS.short)} style={styles.fill}>
-        <SheetLayer {...sheetProps} isBackdropDimmed={isBackdropDimmed} />
+        <SheetLayer {...sheetProps} />
       </Animated.View>
     </Overlay>
   );
@@ -174,6 +179,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     pointerEvents: 'box-none',
   },
+  side: { width: '50%', alignSelf: 'flex-end' },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -36,11 +36,15 @@ const PUSHED_ROUTE_NAMES = [
   'About',
 ] as const;
 
+// Before Android 13 the default transition fades both screens, which shows the wallpaper.
+const DEFAULT_ANIMATION = 'ios_from_right';
+
 const ANIMATIONS: Partial<
   Record<keyof RootStackParamList, NativeStackNavigationOptions['animation']>
 > = {
+  Home: 'fade',
   AppList: 'slide_from_bottom',
-  WidgetPanel: 'slide_from_left',
+  WidgetPanel: 'ios_from_left',
   FocusSession: 'slide_from_bottom',
   LaunchDelay: 'fade',
   Tabs: 'fade',
@@ -69,7 +73,7 @@ export function RootStack(): ReactElement {
     <Stack.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
-        animation: isMotionReduced ? 'none' : ANIMATIONS[route.name],
+        animation: isMotionReduced ? 'none' : (ANIMATIONS[route.name] ?? DEFAULT_ANIMATION),
       })}
     >
       {isOnboardingComplete ? (

@@ -4,11 +4,15 @@ import { Overlay } from '@Components/Overlay/Overlay';
 import { Text } from '@Components/Text';
 import { DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useIsLandscape } from '@Hooks/useIsLandscape';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
+
+const PORTRAIT_MAX_WIDTH = 400;
+const LANDSCAPE_MAX_WIDTH = 560;
 
 interface DialogAction {
   label: string;
@@ -42,6 +46,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
+  const maxWidth = useIsLandscape() ? LANDSCAPE_MAX_WIDTH : PORTRAIT_MAX_WIDTH;
 
   return (
     <Overlay isModal onClose={onCancel}>
@@ -52,11 +57,16 @@ export function Dialog({
             onDismiss={onCancel}
             overlayAccessibilityLabel="Close dialog"
             style={styles.wrapper}
-            contentContainerStyle={[styles.dialog, { backgroundColor: colors.background }]}
+            contentContainerStyle={[
+              styles.dialog,
+              { maxWidth, backgroundColor: colors.background },
+            ]}
           >
             <ScrollView
               role="dialog"
               aria-label={title}
+              persistentScrollbar
+              style={styles.scrollView}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
@@ -85,7 +95,8 @@ export function Dialog({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   wrapper: { alignItems: 'center', padding: SCREEN_MARGIN },
-  dialog: { width: '100%', maxWidth: 400, maxHeight: '100%', borderRadius: RADIUS.sheet },
+  dialog: { width: '100%', maxHeight: '100%', borderRadius: RADIUS.sheet },
+  scrollView: { borderRadius: RADIUS.sheet },
   content: { gap: SPACING.md, padding: SPACING.xxl, paddingBottom: SPACING.lg },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 });

@@ -51,7 +51,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   // The container includes the overhang, because Android drops touches outside a parent's bounds.
   return (
     <View style={[styles.container, { paddingTop: overhang }]}>
-      <View style={{ height: barHeight }}>
+      {/* The background keeps scrolling content out of the notch and the rounded corners. */}
+      <View style={{ height: barHeight, backgroundColor: colors.background }}>
         <TabBarShape width={width} height={barHeight} hasNotch={!isCompact} />
         <View
           role="tablist"

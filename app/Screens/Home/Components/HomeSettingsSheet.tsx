@@ -18,8 +18,6 @@ import { StyleSheet, View } from 'react-native';
 
 const PERCENT = 100;
 const STEP_PERCENT = 5;
-/** Leaves the top of Home in view. */
-const MAX_HEIGHT_RATIO = 0.68;
 
 const TONE_OPTIONS = [
   { value: 'auto', label: 'Auto' },
@@ -75,9 +73,8 @@ export function HomeSettingsSheet({
       isVisible
       title="Home look"
       action={{ label: 'Done', onPress: onClose }}
-      isBackdropDimmed={false}
+      hasLivePreview
       isContentDraggable={false}
-      maxHeightRatio={MAX_HEIGHT_RATIO}
       onClose={onClose}
     >
       <Field label="Text colour">
