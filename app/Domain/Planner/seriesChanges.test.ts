@@ -129,6 +129,25 @@ describe('a change to all future instances', () => {
     expect(summarize(plan)).toEqual(['11 Gym', '13 Gym', '18 Gym']);
   });
 
+  it('does not restore a deleted series from an instance that was moved before its start', () => {
+    const movedPlan = edit(SERIES_PLAN, '2027-01-18', { date: '2027-01-10' }, 'single');
+    const deletedPlan = remove(movedPlan, '2027-01-11', 'future');
+
+    const plan = edit(deletedPlan, '2027-01-10', { title: 'Swim' }, 'future');
+
+    expect(listPlanTasks(plan, '2027-01-10', '2027-01-24')).toMatchObject([{ title: 'Swim' }]);
+  });
+
+  it('keeps an instance that was moved back to its own date after the end of its series', () => {
+    const movedPlan = edit(SERIES_PLAN, '2027-01-18', { date: '2027-01-12' }, 'single');
+    const endedPlan = remove(movedPlan, '2027-01-13', 'future');
+    const returnedPlan = edit(endedPlan, '2027-01-12', { date: '2027-01-18' }, 'single');
+
+    const plan = edit(returnedPlan, '2027-01-18', { title: 'Swim' }, 'future');
+
+    expect(summarize(plan)).toEqual(['11 Gym', '18 Swim']);
+  });
+
   it('keeps the status of a skipped instance', () => {
     const skippedPlan = setStatus(SERIES_PLAN, '2027-01-18', 'skipped');
 
