@@ -64,14 +64,14 @@ function editFutureInstances(
   const lastRecord = plan.seriesList.filter(({ id }) => id === seriesId).at(-1);
   // A moved instance can outlive every record of its series, which then stays ended.
   const endDate = lastRecord === undefined ? addDays(fromDate, -1) : lastRecord.endDate;
-  const isBeforeEnd = (date: IsoDate): boolean => endDate === null || date <= endDate;
+  const isNotAfterEnd = (date: IsoDate): boolean => endDate === null || date <= endDate;
   const editedSeries = { ...createSeries(input, seriesId, nowMs), startDate, endDate };
 
   const writes = listExceptions(plan, seriesId, fromDate)
     .map(({ entry }) => entry)
     .filter(isTask)
     .map((task): EntryWrite =>
-      task.status === 'planned' && isOnSeriesDate(task) && isBeforeEnd(task.date)
+      task.status === 'planned' && isOnSeriesDate(task) && isNotAfterEnd(task.date)
         ? { date: task.date, id: task.id, entry: null }
         : createTaskWrite(patchTask(task, { ...toTaskInput(input), date: task.date }, nowMs)),
     );
@@ -79,7 +79,7 @@ function editFutureInstances(
     writes,
     seriesList: [
       ...endSeriesBefore(plan.seriesList, seriesId, fromDate),
-      ...(isBeforeEnd(startDate) ? [editedSeries] : []),
+      ...(isNotAfterEnd(startDate) ? [editedSeries] : []),
     ],
   };
 }

@@ -48,7 +48,6 @@ function WeekBlock({ block }: { block: BlockLayout }): ReactElement {
           weight="medium"
           color={color}
           numberOfLines={1}
-          ellipsizeMode={isLandscape ? 'tail' : 'clip'}
           maxFontSizeMultiplier={1}
           style={[styles.title, task.status === 'done' && styles.doneTitle]}
         >
