@@ -8,7 +8,7 @@ export function getHeatLevel(minutes: number): number {
   return HEAT_LEVEL_MINUTES.filter((levelMinutes) => minutes >= levelMinutes).length - 1;
 }
 
-export interface FocusDay {
+interface FocusDay {
   date: IsoDate;
   minutes: number;
 }

@@ -20,7 +20,7 @@ export function MonthGrid({ date, renderDay }: MonthGridProps): ReactElement {
   const { firstWeekday } = useTimeFormatter();
 
   return (
-    <View>
+    <View style={styles.grid}>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {listWeekdays(firstWeekday).map((weekday) => (
           <Text
@@ -50,7 +50,8 @@ export function MonthGrid({ date, renderDay }: MonthGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   // The margin gives each column 48 dp on a 360 dp screen.
-  row: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  grid: { marginHorizontal: -SPACING.sm },
+  row: { flexDirection: 'row' },
   weekdays: { paddingBottom: SPACING.sm },
   cell: { flex: 1 },
 });

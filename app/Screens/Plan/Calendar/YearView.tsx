@@ -1,16 +1,15 @@
 import { SCREEN_MARGIN, SPACING } from '@Constants/layout';
 import { summarizeFocus } from '@Domain/Calendar/focusHeatmap';
 import { listMonthStarts } from '@Domain/Calendar/monthGrid';
-import { getYear } from '@Domain/Time/isoDate';
 import { getYearRange } from '@Domain/Time/period';
 import type { IsoDate } from '@Domain/Time/types';
 import { useFocusMinutesByDate } from '@Hooks/Focus/useFocusHistory';
 import { useBottomClearance } from '@Hooks/useBottomClearance';
 import { useIsLandscape } from '@Hooks/useIsLandscape';
-import { formatMinutes } from '@Utils/formatDuration';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { formatYearTitle } from './describeCalendar';
 import { FocusMonthSheet } from './FocusMonthSheet';
 import { HeatLegend } from './HeatLegend';
 import { MonthHeatmap } from './MonthHeatmap';
@@ -24,8 +23,7 @@ export function YearView({ date, onDateChange, onOpenDay }: CalendarViewProps): 
   const [enlargedMonthStart, setEnlargedMonthStart] = useState<IsoDate | null>(null);
   const summary = summarizeFocus(minutesByDate);
   const hasFocus = summary.focusDayCount > 0;
-  const year = String(getYear(date));
-  const title = hasFocus ? `${year} · ${formatMinutes(summary.totalMinutes)} of focus` : year;
+  const title = formatYearTitle(date, summary.totalMinutes);
 
   return (
     <PeriodFrame unit="year" title={title} date={date} onDateChange={onDateChange}>

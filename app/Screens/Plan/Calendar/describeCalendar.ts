@@ -1,6 +1,7 @@
 import type { FocusSummary } from '@Domain/Calendar/focusHeatmap';
 import { getYear } from '@Domain/Time/isoDate';
 import type { IsoDate } from '@Domain/Time/types';
+import { MINUTES_PER_HOUR } from '@Domain/Time/units';
 import { formatMonthName } from '@Utils/calendarNames';
 import type { TimeFormatter } from '@Utils/createTimeFormatter';
 import { formatCount } from '@Utils/formatCount';
@@ -9,6 +10,12 @@ import { formatMinutes } from '@Utils/formatDuration';
 /** "January 2027". */
 export function formatMonthAndYear(date: IsoDate): string {
   return `${formatMonthName(date, 'long')} ${getYear(date)}`;
+}
+
+/** "2026 · 442h of focus", with whole hours only, or "2026" before the first hour. */
+export function formatYearTitle(date: IsoDate, focusMinutes: number): string {
+  const hourCount = Math.floor(focusMinutes / MINUTES_PER_HOUR);
+  return hourCount === 0 ? String(getYear(date)) : `${getYear(date)} · ${hourCount}h of focus`;
 }
 
 /** The accessibility label of a day: "Tuesday, 12 January: Focus, Work". */

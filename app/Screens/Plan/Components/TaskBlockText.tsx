@@ -50,6 +50,7 @@ export function TaskBlockText({
   const title = (
     <Text
       weight="semibold"
+      align="left"
       tone={task.status === 'planned' ? 'primary' : 'secondary'}
       numberOfLines={Math.min(MAX_TITLE_LINE_COUNT, 1 + extraLineCount)}
       style={[styles.shrink, task.status === 'done' && styles.done]}

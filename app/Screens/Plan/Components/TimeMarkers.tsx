@@ -102,7 +102,8 @@ const styles = StyleSheet.create({
   },
   pill: { height: MARKER_HEIGHT, borderRadius: RADIUS.full },
   nowPill: { justifyContent: 'center', paddingHorizontal: SPACING.sm },
-  line: { flex: 1, height: 2 },
+  // An opaque line through a title would read as the strike of a done task.
+  line: { flex: 1, height: 2, opacity: 0.55 },
   dragText: {
     padding: 0,
     fontFamily: FONT_FAMILIES.semibold,
