@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   addSharingUser,
   buildFocusSession,
+  buildQueuedPlan,
   buildSharedTask,
   createServerWithUsers,
 } from '../../test/factories/social';
@@ -13,6 +14,8 @@ import type { OpenOptions, Phone } from '../support/Phone';
 
 type Setup = ReturnType<typeof createServerWithUsers>;
 type Scene = Setup & { phone: Phone; page: Page };
+
+const UNUSUAL_NAMES = ['Maximiliana Featherstonehaugh-Montgomery', 'ليلى', '王小明'];
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
@@ -82,6 +85,15 @@ function captureSignedInScene(name: string, arrange: (scene: Scene) => Promise<u
   });
 }
 
+async function queuePlanOffline({ phone, noor }: Scene): Promise<void> {
+  await phone.setOnline(false);
+  await phone.evaluate(
+    ({ stores }, plan) =>
+      stores.socialSession.update((account) => ({ ...account, queuedPlans: [plan] })),
+    buildQueuedPlan(noor),
+  );
+}
+
 async function submitEmail({ page }: Scene): Promise<void> {
   await page.getByRole('textbox').fill('lena@example.com');
   await press(page, 'Send code');
@@ -97,6 +109,8 @@ async function submitCode({ page, server }: Scene): Promise<void> {
 async function startRecording({ page }: Scene): Promise<void> {
   await press(page, 'Add a task by voice');
   await press(page, 'Continue');
+  // A click during the sheet's opening animation makes Playwright scroll the sheet's container.
+  await page.getByText(/^0:0[1-9]$/).waitFor();
 }
 
 captureScene('social-signed-out', SOCIAL);
@@ -105,6 +119,10 @@ captureServerScene('sign-in-code', { route: ['SignIn'] }, async (scene) => {
   await submitEmail(scene);
   await scene.page.getByRole('textbox', { name: 'Code' }).fill('123456');
   await press(scene.page, 'Verify code');
+});
+captureServerScene('sign-in-name', { route: ['SignIn'] }, async (scene) => {
+  await submitEmail(scene);
+  await submitCode(scene);
 });
 captureServerScene('sign-in-sharing', { route: ['SignIn'] }, async (scene) => {
   await submitEmail(scene);
@@ -125,11 +143,17 @@ captureServerScene('social-error', SOCIAL, (scene) => {
 captureServerScene('social-not-sharing', SOCIAL, (scene) => {
   const { server, user, noor } = scene;
   user.shareFocusTotals = false;
-  const members = ['Maximiliana Featherstonehaugh-Montgomery', 'ليلى', '王小明'].map((name) =>
-    addSharingUser(server, name, 725),
-  );
+  const members = UNUSUAL_NAMES.map((name) => addSharingUser(server, name, 725));
   server.addGroup('The Tuesday and Thursday writing circle', [user, noor, ...members]);
   return signIn(scene);
+});
+captureServerScene('social-full-group', SOCIAL, async (scene) => {
+  const members = Array.from({ length: 49 }, (_, index) =>
+    addSharingUser(scene.server, UNUSUAL_NAMES[index] ?? `Member ${index + 1}`, 360 - index * 7),
+  );
+  scene.server.addGroup('Final year', [scene.user, ...members]);
+  await signIn(scene);
+  await scene.page.getByLabel(/^Rank 9,/).evaluate((row) => row.scrollIntoView());
 });
 captureSignedInScene('social-leaderboard', async () => undefined);
 captureSignedInScene('social-offline', async ({ phone }) => {
@@ -144,6 +168,31 @@ captureSignedInScene('social-partners', ({ page }) => showTab(page, /^Partners/)
 captureServerScene('social-partners-empty', SOCIAL, async (scene) => {
   await signIn(scene);
   await showTab(scene.page, /^Partners/);
+});
+captureServerScene('social-partner-names', SOCIAL, async (scene) => {
+  const { server, user } = scene;
+  for (const name of UNUSUAL_NAMES) {
+    server.addPartnership(user, server.addUser(name));
+  }
+  server.addPartnership(server.addUser('عبد الرحمن'), user, 'pending');
+  await signIn(scene);
+  await showTab(scene.page, /^Partners/);
+});
+captureSignedInScene('social-add-partner', async ({ page }) => {
+  await showTab(page, /^Partners/);
+  await press(page, /^Add a partner/);
+});
+captureSignedInScene('social-queued-plan', async (scene) => {
+  await showTab(scene.page, /^Partners/);
+  await queuePlanOffline(scene);
+  await scene.page.getByText('Not sent yet').scrollIntoViewIfNeeded();
+});
+captureSignedInScene('social-notices', async (scene) => {
+  await queuePlanOffline(scene);
+  await scene.phone.evaluate(({ stores }) => {
+    stores.socialSession.setSharing(false);
+    return stores.socialSession.signOut();
+  });
 });
 captureSignedInScene('social-received-plan', async ({ page }) => {
   await showTab(page, /^Partners/);

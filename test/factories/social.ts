@@ -1,5 +1,5 @@
 import type { FocusSession } from '@Domain/Focus/focusSession';
-import type { QueuedPlan } from '@Domain/Social/account';
+import { addQueuedPlan, type QueuedPlan } from '@Domain/Social/account';
 import type { SharedTask } from '@Domain/Social/socialRecords';
 import type { IsoDate } from '@Domain/Time/types';
 import { MS_PER_MINUTE } from '@Domain/Time/units';
@@ -40,14 +40,17 @@ export function buildSharedTask(overrides: Partial<SharedTask> = {}): SharedTask
   };
 }
 
-export function queuePlan({ socialSession }: AppStores, recipient: User): void {
-  const plan: QueuedPlan = {
+export function buildQueuedPlan(recipient: User): QueuedPlan {
+  return {
     id: 'queued-plan',
     recipient: toPublicProfile(recipient),
     date: '2027-01-12',
     tasks: [buildSharedTask()],
   };
-  socialSession.update((account) => ({ ...account, queuedPlans: [plan] }));
+}
+
+export function queuePlan({ socialSession }: AppStores, recipient: User): void {
+  socialSession.update((account) => addQueuedPlan(account, buildQueuedPlan(recipient)));
 }
 
 export function addSharingUser(server: FakeServer, name: string, minutes: number): User {

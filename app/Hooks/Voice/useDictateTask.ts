@@ -11,7 +11,7 @@ import { useEffect } from 'react';
 const DISCLOSURE = {
   title: 'Plan by voice',
   message:
-    'Your recording is sent to Evenhour’s server, which passes it to an outside service to be turned into text. Evenhour keeps neither the audio nor the text.\n\nThe microphone is on only while you record, for 30 seconds at most. English only.',
+    'Your recording goes through Evenhour’s server to an outside service that turns it into text. Evenhour keeps neither the audio nor the text. English only.',
   confirmLabel: 'Continue',
   cancelLabel: 'Not now',
 };

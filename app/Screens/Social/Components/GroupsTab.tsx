@@ -10,9 +10,9 @@ import { groupNameSchema, inviteCodeSchema } from '@Domain/Social/inputSchemas';
 import type { Group } from '@Domain/Social/socialRecords';
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@Utils/formatCount';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
+import { AddRow } from './AddRow';
 import type { TabProps } from './tabProps';
 
 export function GroupsTab({ account, overview: { groups } }: TabProps): ReactElement {
@@ -53,12 +53,9 @@ export function GroupsTab({ account, overview: { groups } }: TabProps): ReactEle
             onPress={() => navigation.navigate('Group', { groupId: group.id })}
           />
         ))}
-        <ListRow
-          icon={Plus}
-          tone="accent"
+        <AddRow
           title="Start a group"
           subtitle={groups.length === 0 ? 'No groups yet. Invite up to 49 people.' : undefined}
-          trailing={null}
           onPress={() => setIsCreating(true)}
         />
       </ListGroup>

@@ -26,7 +26,7 @@ export function LeaderboardRow({
 
   return (
     <View accessible aria-label={label} style={styles.row}>
-      <Text tone="secondary" align="center" style={styles.rank}>
+      <Text tone="secondary" align="center" maxFontSizeMultiplier={1.2} style={styles.rank}>
         {rank ?? '–'}
       </Text>
       <Avatar name={displayName} isCurrentUser={isCurrentUser} />
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingRight: SPACING.lg,
   },
-  rank: { minWidth: 20 },
+  rank: { minWidth: 24 },
   details: { flex: 1, gap: SPACING.sm },
   texts: {
     flexDirection: 'row',

@@ -43,8 +43,14 @@ export function LeaderboardView({ account, groupId }: LeaderboardViewProps): Rea
   const week = getIsoWeekRange(weekStart);
   const isCurrentWeek = weekStart === getIsoWeekRange(now.date).startDate;
   const standing = isSharing ? describeStanding(entries, userId) : 'Only you can see this';
+  const isStale = isOverviewStale || error !== null;
   const maxMinutes = Math.max(...entries.map(({ minutes }) => minutes ?? 0));
   const updateTime = describeUpdateTime(clock.toLocalTime(fetchedAtMs), now, formatter);
+  const updateNote = (
+    <Text variant="detail" tone="secondary" align="center">
+      {isSharing ? `${updateTime}. Only your weekly total is shared.` : `${updateTime}.`}
+    </Text>
+  );
   const startSharing = (): boolean => trySave(() => stores.socialSession.setSharing(true));
 
   return (
@@ -70,6 +76,7 @@ export function LeaderboardView({ account, groupId }: LeaderboardViewProps): Rea
           action={{ label: 'Share', onPress: startSharing }}
         />
       )}
+      {isStale && updateNote}
       <ListGroup>
         {entries.map((entry) => (
           <LeaderboardRow
@@ -80,9 +87,7 @@ export function LeaderboardView({ account, groupId }: LeaderboardViewProps): Rea
           />
         ))}
       </ListGroup>
-      <Text variant="detail" tone="secondary" align="center">
-        {isSharing ? `${updateTime}. Only your weekly total is shared.` : `${updateTime}.`}
-      </Text>
+      {!isStale && updateNote}
     </>
   );
 }

@@ -12,10 +12,11 @@ import { isIncomingInvitation } from '@Domain/Social/overview';
 import type { Partnership } from '@Domain/Social/socialRecords';
 import { useSocialAction } from '@Hooks/Social/useSocialAction';
 import { useDialog } from '@Hooks/useDialog';
-import Plus from 'lucide-react-native/icons/plus';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
+
+import { AddRow } from './AddRow';
 
 /** The server returns an existing partnership unchanged, so an invitation has three outcomes. */
 function describeInvitationResult(partnership: Partnership): string {
@@ -88,12 +89,9 @@ export function PartnerList({ partnerships }: { partnerships: Partnership[] }): 
         {listedPartnerships.map((partnership) => (
           <PartnerRow key={partnership.id} partnership={partnership} />
         ))}
-        <ListRow
-          icon={Plus}
-          tone="accent"
+        <AddRow
           title="Add a partner"
           subtitle={isEmpty ? 'Swap day plans with someone who keeps you on track.' : undefined}
-          trailing={null}
           onPress={() => setIsInviting(true)}
         />
       </ListGroup>

@@ -45,7 +45,7 @@ export function SignedOutView(): ReactElement {
         <ListRow
           icon={Lock}
           title="You choose what’s shared"
-          subtitle="Your apps and screen time stay on this phone"
+          subtitle="Screen time stays on this phone"
         />
       </ListGroup>
     </ScrollScreen>
