@@ -50,10 +50,9 @@ export function TaskBlockText({
   const title = (
     <Text
       weight="semibold"
-      align="left"
       tone={task.status === 'planned' ? 'primary' : 'secondary'}
       numberOfLines={Math.min(MAX_TITLE_LINE_COUNT, 1 + extraLineCount)}
-      style={[styles.shrink, task.status === 'done' && styles.done]}
+      style={[styles.title, task.status === 'done' && styles.done]}
     >
       {task.title}
     </Text>
@@ -93,5 +92,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
   besideCheckbox: { marginRight: SPACING.xxl + SPACING.xs },
   shrink: { flexShrink: 1 },
+  // A right-to-left title stays above its detail line.
+  title: { flexShrink: 1, textAlign: 'left' },
   done: { textDecorationLine: 'line-through' },
 });
