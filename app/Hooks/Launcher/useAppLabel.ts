@@ -1,16 +1,10 @@
 import { useStores } from '@Contexts/RuntimeContext';
-import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-/** Returns a function from a package name to its label, or to itself if it is not installed. */
-export function useAppLabelLookup(): (packageName: string) => string {
-  const appsByPackage = useStore(useStores().installedApps, (state) => state.appsByPackage);
-  return useCallback(
-    (packageName) => appsByPackage.get(packageName)?.displayLabel ?? packageName,
-    [appsByPackage],
-  );
-}
-
+/** Returns `packageName` itself when the app is not installed. */
 export function useAppLabel(packageName: string): string {
-  return useAppLabelLookup()(packageName);
+  return useStore(
+    useStores().installedApps,
+    ({ appsByPackage }) => appsByPackage.get(packageName)?.displayLabel ?? packageName,
+  );
 }
