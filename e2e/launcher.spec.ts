@@ -56,6 +56,15 @@ test('Home keeps its layout while Home Settings is open', async ({ phone, page }
   expect(await getButton(page, 'Phone').boundingBox()).toEqual(expectedBox);
 });
 
+test('Home Settings stays in view after a rotation', async ({ phone, page }) => {
+  await phone.open({ route: ['Home', { opensHomeLook: true }] });
+  await expect(getButton(page, 'All settings')).toBeInViewport();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(page.getByText('Text size')).toBeInViewport();
+});
+
 test('eight pins fit above the links on a small phone at the largest sizes', async ({
   phone,
   page,

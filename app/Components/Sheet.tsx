@@ -7,7 +7,7 @@ import BottomSheet, {
 import { useIsLandscape } from '@Hooks/useIsLandscape';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeOut, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,8 @@ import { Text } from './Text';
 const MAX_WIDTH = 560;
 const ANIMATION_CONFIG = { duration: DURATION_MS.long };
 const PREVIEW_MAX_HEIGHT_RATIO = 0.68;
+/** When its container is resized, the library ignores a move to position 0. */
+const MIN_POSITION = 1;
 const CLOSED_INDEX = -1;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -86,7 +88,12 @@ function SheetLayer({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
-  const isBelowPreview = hasLivePreview && !isLandscape;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const topInset = insets.top + SPACING.lg;
+  const maxHeight =
+    hasLivePreview && !isLandscape
+      ? height * PREVIEW_MAX_HEIGHT_RATIO
+      : height - topInset - keyboardHeight - MIN_POSITION;
   const sideStyle = hasLivePreview &&
     isLandscape && [styles.side, { marginRight: insets.right + SPACING.lg }];
   const animatedIndex = useSharedValue(CLOSED_INDEX);
@@ -120,8 +127,6 @@ function SheetLayer({
       <KeyboardAvoidingView behavior="padding" style={[styles.container, sideStyle]}>
         <View style={styles.container}>
           <BottomSheet
-            // The library keeps its position when `maxDynamicContentSize` changes on a rotation.
-            key={isBelowPreview ? 'belowPreview' : 'default'}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
@@ -129,10 +134,10 @@ function SheetLayer({
             animationConfigs={ANIMATION_CONFIG}
             backgroundComponent={SheetBackground}
             handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textSecondary }]}
-            topInset={insets.top + SPACING.lg}
+            topInset={topInset}
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
             enableDynamicSizing={!isFullHeight}
-            maxDynamicContentSize={isBelowPreview ? height * PREVIEW_MAX_HEIGHT_RATIO : undefined}
+            maxDynamicContentSize={maxHeight}
             enableContentPanningGesture={isContentDraggable}
             enablePanDownToClose
             enableBlurKeyboardOnGesture

@@ -7,7 +7,7 @@ import { useTheme } from '@Contexts/ThemeContext';
 import { useIsLandscape } from '@Hooks/useIsLandscape';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -25,7 +25,7 @@ interface DialogProps {
   title: string;
   message?: string;
   icon?: IconSource;
-  /** Stacked above the cancel button. */
+  /** Drawn before the cancel button, below the scrolling content. */
   actions: readonly DialogAction[];
   /** Null omits the cancel button. */
   cancelLabel?: string | null;
@@ -46,7 +46,21 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
-  const maxWidth = useIsLandscape() ? LANDSCAPE_MAX_WIDTH : PORTRAIT_MAX_WIDTH;
+  const isLandscape = useIsLandscape();
+  const maxWidth = isLandscape ? LANDSCAPE_MAX_WIDTH : PORTRAIT_MAX_WIDTH;
+  // An input needs all of the height that the keyboard leaves.
+  const hasFixedButtons = !useKeyboardState((state) => state.isVisible);
+  const buttonStyle = isLandscape && styles.rowButton;
+  const buttons = (
+    <View style={[styles.buttons, isLandscape && styles.buttonRow]}>
+      {actions.map((action) => (
+        <Button key={action.label} {...action} style={buttonStyle} />
+      ))}
+      {cancelLabel !== null && (
+        <Button variant="text" label={cancelLabel} onPress={onCancel} style={buttonStyle} />
+      )}
+    </View>
+  );
 
   return (
     <Overlay isModal onClose={onCancel}>
@@ -62,29 +76,22 @@ export function Dialog({
               { maxWidth, backgroundColor: colors.background },
             ]}
           >
-            <ScrollView
-              role="dialog"
-              aria-label={title}
-              persistentScrollbar
-              style={styles.scrollView}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {icon && <Icon icon={icon} size={28} tone="accent" />}
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {message ? <Text tone="secondary">{message}</Text> : null}
-              {children}
-              <View style={styles.actions}>
-                {actions.map((action) => (
-                  <Button key={action.label} {...action} />
-                ))}
-                {cancelLabel !== null && (
-                  <Button variant="text" label={cancelLabel} onPress={onCancel} />
-                )}
-              </View>
-            </ScrollView>
+            <View role="dialog" aria-label={title} style={styles.body}>
+              <ScrollView
+                persistentScrollbar
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {icon && <Icon icon={icon} size={28} tone="accent" />}
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {message ? <Text tone="secondary">{message}</Text> : null}
+                {children}
+                {!hasFixedButtons && buttons}
+              </ScrollView>
+              {hasFixedButtons && <View style={styles.footer}>{buttons}</View>}
+            </View>
           </Modal>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -96,7 +103,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   wrapper: { alignItems: 'center', padding: SCREEN_MARGIN },
   dialog: { width: '100%', maxHeight: '100%', borderRadius: RADIUS.sheet },
-  scrollView: { borderRadius: RADIUS.sheet },
+  body: { flexShrink: 1, borderRadius: RADIUS.sheet, overflow: 'hidden' },
   content: { gap: SPACING.md, padding: SPACING.xxl, paddingBottom: SPACING.lg },
-  actions: { gap: SPACING.sm, marginTop: SPACING.sm },
+  footer: { paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.lg },
+  buttons: { gap: SPACING.sm, marginTop: SPACING.sm },
+  buttonRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  rowButton: { flexGrow: 1 },
 });

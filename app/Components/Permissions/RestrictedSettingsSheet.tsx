@@ -22,7 +22,7 @@ export function RestrictedSettingsSheet(
   return (
     <Sheet {...sheetProps} title="Restricted settings">
       <Text tone="secondary">
-        Android 13 and later locks some switches for apps that were installed from a file.
+        Android 13 and later lock some switches for apps that were installed from a file.
       </Text>
       <ListGroup>
         {STEPS.map((step, index) => (
