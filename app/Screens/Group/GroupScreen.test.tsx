@@ -50,6 +50,19 @@ test('creating a group opens it', async () => {
   expect(screen.getByRole('heading', { name: 'Early risers' })).toBeOnTheScreen();
 });
 
+test('a retry after a lost response does not create a second group', async () => {
+  const { app, server } = await renderAsStranger();
+  const stopDelaying = server.delay('createGroup');
+  await pressByRole('button', /^Start a group/);
+  await submitField('Group name', 'Early risers', 'Create group');
+  await app.advanceTime({ seconds: 10 });
+  stopDelaying();
+
+  await pressByRole('button', 'Create group');
+
+  expect(server.groups.map(({ name }) => name)).toEqual(['Thesis club', 'Early risers']);
+});
+
 describe('the owner', () => {
   it('can remove a member', async () => {
     await renderAsOwner();

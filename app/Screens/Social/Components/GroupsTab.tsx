@@ -19,9 +19,15 @@ export function GroupsTab({ account, overview: { groups } }: TabProps): ReactEle
   const navigation = useNavigation();
   const { socialSession, socialCache } = useStores();
   const [isCreating, setIsCreating] = useState(false);
+  const isOwner = ({ ownerId }: Group): boolean => ownerId === account.profile.userId;
 
   async function createGroup(name: string): Promise<void> {
-    const group = await socialSession.getApi().createGroup(name);
+    const api = socialSession.getApi();
+    // The request is not idempotent, and an earlier attempt can have succeeded without a response.
+    const existingGroup = (await api.listGroups()).find(
+      (other) => isOwner(other) && other.name === name,
+    );
+    const group = existingGroup ?? (await api.createGroup(name));
     await socialCache.refresh();
     setIsCreating(false);
     if (navigation.isFocused()) {
@@ -35,9 +41,9 @@ export function GroupsTab({ account, overview: { groups } }: TabProps): ReactEle
     showToast(`You’re in ${group.name}`);
   }
 
-  function describeGroup({ members, ownerId }: Group): string {
-    const memberCount = formatCount(members.length, 'member');
-    return ownerId === account.profile.userId ? `${memberCount} · You’re the owner` : memberCount;
+  function describeGroup(group: Group): string {
+    const memberCount = formatCount(group.members.length, 'member');
+    return isOwner(group) ? `${memberCount} · You’re the owner` : memberCount;
   }
 
   return (
