@@ -10,6 +10,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createDeviceFromSavedPhone, createDeviceFromSetup } from './createPreviewDevice';
 import { installBackHandler } from './installBackHandler';
+import { installFocusWithoutScroll } from './installFocusWithoutScroll';
 import { installFontScale } from './installFontScale';
 import { createSetupPath, type PhoneSetup, SAMPLE_SETUP, takeSetupFromAddress } from './phoneSetup';
 import { readSavedPhone, type SavedPhone, savePhone } from './savedPhone';
@@ -69,6 +70,7 @@ export async function startSimulator(): Promise<Simulator> {
   const settings = createStore(() => initialSettings);
   const navigationRef = createNavigationContainerRef<RootStackParamList>();
   const dispatchBackPress = installBackHandler();
+  installFocusWithoutScroll();
   installFontScale(initialSettings.fontScale);
   window.addEventListener('pagehide', () => savePhone(device, settings.getState()));
 
