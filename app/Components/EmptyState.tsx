@@ -29,7 +29,6 @@ export function EmptyState({
     <View style={[styles.container, isLandscape && styles.row, style]}>
       <Illustration name={illustration} />
       <View style={styles.texts}>
-        {' '}
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
@@ -39,7 +38,7 @@ export function EmptyState({
           </Text>
         ) : null}
         {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
-      </View>{' '}
+      </View>
     </View>
   );
 }
