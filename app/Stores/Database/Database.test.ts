@@ -59,7 +59,7 @@ describe('stored history', () => {
 
     openStores(storage).scores.read('2027-01-12');
 
-    expect([...storage.openedBucketNames]).toEqual(['root', 'b.index', 'b.2027']);
+    expect([...storage.openedBucketNames]).toEqual(['root', 'b.index', 'b.indexCopy', 'b.2027']);
   });
 
   it('keeps the identity of other dates on a save', () => {

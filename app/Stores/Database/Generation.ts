@@ -13,14 +13,19 @@ const MAIN_PARTITION = 'main';
  */
 export class Generation {
   private readonly bucketsByPartition = new Map<string, StorageBucket>();
-  /** Has one key for each partition that was written, since MMKV cannot list its files. */
-  private readonly partitionIndex: StorageBucket;
+  /**
+   * Each index has one key for each partition that was written, since MMKV cannot list its files.
+   * There are two copies, so that one damaged file does not hide the intact partitions.
+   */
+  private readonly partitionIndexes: StorageBucket[];
 
   constructor(
     private readonly storage: KeyValueStorage,
     readonly name: GenerationName,
   ) {
-    this.partitionIndex = storage.openBucket(`${name}.index`);
+    this.partitionIndexes = [`${name}.index`, `${name}.indexCopy`].map((bucketName) =>
+      storage.openBucket(bucketName),
+    );
   }
 
   read(storageKey: string): string | undefined {
@@ -32,8 +37,10 @@ export class Generation {
 
   write(storageKey: string, text: string): void {
     const partition = getPartition(storageKey);
-    if (!this.hasPartition(partition)) {
-      this.partitionIndex.set(partition, 'true');
+    for (const index of this.partitionIndexes) {
+      if (index.getString(partition) === undefined) {
+        index.set(partition, 'true');
+      }
     }
     this.getBucket(partition).set(storageKey, text);
   }
@@ -60,15 +67,19 @@ export class Generation {
 
   clear(): void {
     this.listBuckets().forEach((bucket) => bucket.clearAll());
-    this.partitionIndex.clearAll();
+    this.partitionIndexes.forEach((index) => index.clearAll());
+  }
+
+  listPartitions(): string[] {
+    return [...new Set(this.partitionIndexes.flatMap((index) => index.getAllKeys()))];
   }
 
   private hasPartition(partition: string): boolean {
-    return this.partitionIndex.getString(partition) !== undefined;
+    return this.partitionIndexes.some((index) => index.getString(partition) !== undefined);
   }
 
   private listBuckets(): StorageBucket[] {
-    return this.partitionIndex.getAllKeys().map((partition) => this.getBucket(partition));
+    return this.listPartitions().map((partition) => this.getBucket(partition));
   }
 
   private getBucket(partition: string): StorageBucket {

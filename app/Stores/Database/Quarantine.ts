@@ -16,7 +16,10 @@ export class Quarantine {
 
   add(storageKey: string, text: string): void {
     const bucket = this.openBucket();
-    bucket.set(`${bucket.getAllKeys().length}:${storageKey}`, text);
+    const lastIndex = bucket
+      .getAllKeys()
+      .reduce((max, key) => Math.max(max, parseInt(key, 10)), -1);
+    bucket.set(`${lastIndex + 1}:${storageKey}`, text);
     this.root.set(NOTICE_KEY, 'true');
     // History is read during render, where notifying another component is an error.
     queueMicrotask(() => this.notice.setState(true));

@@ -11,6 +11,9 @@ const jsonArraySchema = v.pipe(jsonSchema, v.array(v.unknown()));
 
 /** Converts between stored text and validated records, and quarantines text that is invalid. */
 export class RecordTable {
+  /** Invalid text that is still in place, because the write to the quarantine failed. */
+  private readonly invalidTextsByKey = new Map<string, string>();
+
   constructor(
     private readonly storage: VersionedStorage,
     private readonly quarantine: Quarantine,
@@ -25,8 +28,7 @@ export class RecordTable {
     if (result.success) {
       return result.output;
     }
-    this.quarantine.add(key, text);
-    this.storage.active.remove(key);
+    this.tryRepair(key, text, () => this.remove(key));
     return defaultValue;
   }
 
@@ -40,21 +42,44 @@ export class RecordTable {
     const results = array.success ? array.output.map((item) => v.safeParse(schema, item)) : [];
     const items = results.flatMap((result) => (result.success ? [result.output] : []));
     if (!array.success || items.length < results.length) {
-      this.quarantine.add(storageKey, text);
-      this.writeList(storageKey, items);
+      this.tryRepair(storageKey, text, () => this.writeList(storageKey, items));
     }
     return items;
   }
 
   writeValue(storageKey: string, value: unknown): void {
+    this.quarantineInvalidText(storageKey);
     this.storage.active.write(storageKey, JSON.stringify(value));
   }
 
   writeList(storageKey: string, items: readonly unknown[]): void {
     if (items.length === 0) {
-      this.storage.active.remove(storageKey);
+      this.remove(storageKey);
     } else {
       this.writeValue(storageKey, items);
+    }
+  }
+
+  private remove(storageKey: string): void {
+    this.quarantineInvalidText(storageKey);
+    this.storage.active.remove(storageKey);
+  }
+
+  /** Reads happen at start-up and during render, so full storage must not make one throw. */
+  private tryRepair(storageKey: string, invalidText: string, writeRepair: () => void): void {
+    this.invalidTextsByKey.set(storageKey, invalidText);
+    try {
+      writeRepair();
+    } catch (error) {
+      console.warn(`Could not repair record "${storageKey}"`, error);
+    }
+  }
+
+  private quarantineInvalidText(storageKey: string): void {
+    const invalidText = this.invalidTextsByKey.get(storageKey);
+    if (invalidText !== undefined) {
+      this.quarantine.add(storageKey, invalidText);
+      this.invalidTextsByKey.delete(storageKey);
     }
   }
 }

@@ -4,8 +4,8 @@ import { VersionedStorage } from './VersionedStorage';
 
 const OLD_SNAPSHOT = { name: '"Old"', 'scores/2026-05-01': '[1]' };
 const NEW_SNAPSHOT = { name: '"New"', 'scores/2027-01-12': '[2]' };
-/** Clearing the index, two partitions with one record each, then the pointer. */
-const WRITE_NUMBERS_UNTIL_SWITCH = [1, 2, 3, 4, 5, 6];
+/** Two index clears, two index writes and one record for each of two partitions, the pointer. */
+const WRITE_NUMBERS_UNTIL_SWITCH = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
 const appendSuffix = (suffix) => (snapshot) => ({
   ...snapshot,
@@ -33,7 +33,7 @@ describe('replace', () => {
     expect(readAfterRestart(storage)).toEqual(OLD_SNAPSHOT);
   });
 
-  it.each([7, 8, 9])('keeps the new data when clean-up write %i fails', (writeNumber) => {
+  it.each([10, 11, 12, 13])('keeps the new data when clean-up write %i fails', (writeNumber) => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     const storage = createStorage();
     storage.failFromWrite(writeNumber);
@@ -45,7 +45,7 @@ describe('replace', () => {
 
   it('discards the records of an interrupted replacement', () => {
     const storage = createStorage();
-    storage.failFromWrite(6);
+    storage.failFromWrite(9);
     expect(() => new VersionedStorage(storage, []).replace(NEW_SNAPSHOT)).toThrow();
     storage.stopFailing();
 

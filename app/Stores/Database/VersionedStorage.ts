@@ -1,7 +1,7 @@
 import type { KeyValueStorage, StorageBucket } from '@Services/Storage/KeyValueStorage';
 import * as v from 'valibot';
 
-import { Generation } from './Generation';
+import { Generation, type GenerationName } from './Generation';
 import { getFormatVersion, migrateSnapshot, type Migration } from './migrations';
 import type { Snapshot } from './storageKey';
 
@@ -31,7 +31,7 @@ export class VersionedStorage {
     this.root = storage.openBucket('root');
     this.formatVersion = getFormatVersion(migrations);
 
-    const { generation, formatVersion } = this.readOrCreatePointer();
+    const { generation, formatVersion } = this.readPointer() ?? this.createPointer();
     if (formatVersion > this.formatVersion) {
       throw new Error(
         `Stored formatVersion ${formatVersion} is newer than supported version ${this.formatVersion}`,
@@ -59,14 +59,25 @@ export class VersionedStorage {
     }
   }
 
-  private readOrCreatePointer(): Pointer {
-    const text = this.root.getString(POINTER_KEY);
-    if (text !== undefined) {
-      return v.parse(pointerSchema, text);
-    }
-    const pointer: Pointer = { generation: 'a', formatVersion: this.formatVersion };
+  /** Returns null on a first start, and after MMKV has dropped the end of a damaged root file. */
+  private readPointer(): Pointer | null {
+    const result = v.safeParse(pointerSchema, this.root.getString(POINTER_KEY));
+    // A dropped write exposes the previous pointer, whose generation has been cleared.
+    return result.success && this.countPartitions(result.output.generation) > 0
+      ? result.output
+      : null;
+  }
+
+  /** Assumes the current format version. A record that does not match it is quarantined on read. */
+  private createPointer(): Pointer {
+    const generation = this.countPartitions('b') > this.countPartitions('a') ? 'b' : 'a';
+    const pointer: Pointer = { generation, formatVersion: this.formatVersion };
     this.writePointer(pointer);
     return pointer;
+  }
+
+  private countPartitions(generation: GenerationName): number {
+    return new Generation(this.storage, generation).listPartitions().length;
   }
 
   private writePointer(pointer: Pointer): void {

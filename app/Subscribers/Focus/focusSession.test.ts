@@ -96,22 +96,25 @@ describe('ending', () => {
     expect(getRemainingMinutes(app)).toBe(24);
   });
 
-  // A new year's history takes three writes: the partition index, the record and the phase.
-  it.each([1, 2, 3])('stores one record when write %i of completion fails', async (writeNumber) => {
-    const app = await startSession();
-    app.kill();
-    await app.advanceTime({ minutes: 25 });
-    app.device.storage.failFromWrite(writeNumber);
-    expect(app.stores.focus.reconcile).toThrow('Simulated write failure');
+  // A new year's history takes four writes: two partition indexes, the record and the phase.
+  it.each([1, 2, 3, 4])(
+    'stores one record when write %i of completion fails',
+    async (writeNumber) => {
+      const app = await startSession();
+      app.kill();
+      await app.advanceTime({ minutes: 25 });
+      app.device.storage.failFromWrite(writeNumber);
+      expect(app.stores.focus.reconcile).toThrow('Simulated write failure');
 
-    await app.restart();
+      await app.restart();
 
-    expect(listRecords(app)).toMatchObject([{ state: 'completed' }]);
-  });
+      expect(listRecords(app)).toMatchObject([{ state: 'completed' }]);
+    },
+  );
 
   it.each([
-    [2, 'session', 0],
-    [3, 'idle', 1],
+    [3, 'session', 0],
+    [4, 'idle', 1],
   ])('after write %i of a stop fails, restarts as %s', async (writeNumber, type, recordCount) => {
     const app = await startSession();
     app.device.storage.failFromWrite(writeNumber);
