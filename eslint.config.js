@@ -27,6 +27,20 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: 'Imports run one way: see docs/architecture.md.',
 }));
 
+/** Zones, unlike import patterns, also apply to `require` and `import()`. */
+const boundaryZones = [
+  {
+    target: '.',
+    from: ['./dev', './test', './e2e', './bench', './scripts'],
+    message: 'Production code does not import development or test code.',
+  },
+  {
+    target: ['./app', './modules'],
+    from: ['./App.tsx', './index.ts'],
+    message: 'Only an entry point imports the root component.',
+  },
+];
+
 const BUNDLE_SIZE_PATHS = [
   'lucide-react-native',
   'date-fns',
@@ -36,10 +50,6 @@ const BUNDLE_SIZE_PATHS = [
   allowTypeImports: true,
   message: 'Import by subpath to keep the bundle small.',
 }));
-const DEV_PATTERN = {
-  regex: '^(@|(\\.{1,2}/)+)(dev|test)/',
-  message: 'Production code does not import dev/ or test/.',
-};
 const ADAPTER_PATTERN = {
   regex: '(/createDevice\\w+$)|(^(\\.{1,2}/)+modules/)',
   message: 'Only index.ts and createDeviceServices import a device adapter or a native module.',
@@ -47,6 +57,11 @@ const ADAPTER_PATTERN = {
 const FRAMEWORK_PATTERN = {
   regex: '^(react|expo|@react|zustand)',
   message: 'Domain code is pure TypeScript.',
+};
+
+const PLATFORM_PATTERN = {
+  regex: '^(react|expo|@react|@notifee)',
+  message: 'Stores and subscribers reach the platform through AppServices.',
 };
 
 const restrictImports = (patterns) => ({
@@ -93,25 +108,37 @@ module.exports = defineConfig([
     files: PRODUCTION_FILES,
     ignores: TEST_FILES,
     rules: {
-      ...restrictImports([DEV_PATTERN, ADAPTER_PATTERN]),
+      ...restrictImports([ADAPTER_PATTERN]),
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...boundaryZones] }],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Use DeviceClock.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'Use DeviceClock.',
+        },
       ],
     },
   },
   {
     files: ['index.ts', 'app/Services/**/createDevice*', 'modules/**'],
     ignores: TEST_FILES,
-    rules: restrictImports([DEV_PATTERN]),
+    rules: restrictImports([]),
+  },
+  {
+    files: ['app/{Stores,Subscribers}/**'],
+    ignores: TEST_FILES,
+    rules: restrictImports([ADAPTER_PATTERN, PLATFORM_PATTERN]),
   },
   {
     files: ['app/Domain/**'],
     ignores: TEST_FILES,
-    rules: restrictImports([DEV_PATTERN, ADAPTER_PATTERN, FRAMEWORK_PATTERN]),
+    rules: restrictImports([ADAPTER_PATTERN, FRAMEWORK_PATTERN]),
   },
   {
     files: ['app/Routes/**'],
