@@ -28,11 +28,10 @@ export class DayOccupancy {
     this.isOccupiedByMinute.fill(1, span.startMinute, getEndMinute(span));
   }
 
-  /** Returns the first free minute of `hour`, or its first minute if it is full. */
-  findFreeMinuteInHour(hour: number): number {
-    const startMinute = hour * MINUTES_PER_HOUR;
-    const minutes = this.isOccupiedByMinute.subarray(startMinute, startMinute + MINUTES_PER_HOUR);
-    return startMinute + Math.max(0, minutes.indexOf(0));
+  /** Returns the first free minute of `span`, or its first minute if it is full. */
+  findFirstFreeMinute(span: TimeSpan): number {
+    const minutes = this.isOccupiedByMinute.subarray(span.startMinute, getEndMinute(span));
+    return span.startMinute + Math.max(0, minutes.indexOf(0));
   }
 
   /** Returns the start of `span` if it is free, else the next whole hour that is, else its start. */

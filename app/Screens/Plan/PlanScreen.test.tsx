@@ -28,6 +28,14 @@ describe('the Day view', () => {
     expect(screen.getByRole('button', { name: 'Start, 12:15' })).toBeOnTheScreen();
   });
 
+  it('starts a new task at half past when the lower half of an hour is tapped', async () => {
+    await renderPlan();
+
+    await pressButton('Add a task at 09:30');
+
+    expect(screen.getByRole('button', { name: 'Start, 09:30' })).toBeOnTheScreen();
+  });
+
   it('moves the now line each minute', async () => {
     const app = await renderPlan();
 

@@ -3,6 +3,7 @@ import { RADIUS, SCREEN_MARGIN } from '@Constants/layout';
 import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { DayOccupancy } from '@Domain/Planner/freeTime';
+import { getEndMinute, type TimeSpan } from '@Domain/Planner/task';
 import { getOffsetAtMinute, type TimeScale } from '@Domain/Planner/timelineLayout';
 import type { IsoDate } from '@Domain/Time/types';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@Domain/Time/units';
@@ -17,8 +18,13 @@ import { MAX_TIME_LABEL_SCALE, useTimelineMetrics } from '../Hooks/useTimelineMe
 
 const HOURS = Array.from({ length: MINUTES_PER_DAY / MINUTES_PER_HOUR + 1 }, (_, hour) => hour);
 const HOUR_ROW_HEIGHT = 20;
+const SLOT_MINUTES = 30;
+const SLOTS: TimeSpan[] = Array.from({ length: MINUTES_PER_DAY / SLOT_MINUTES }, (_, index) => ({
+  startMinute: index * SLOT_MINUTES,
+  durationMinutes: SLOT_MINUTES,
+}));
 
-/** The hour lines, and the hour slots whose tap starts a new task at the first free minute. */
+/** The hour lines, and the half-hour slots whose tap starts a task at their first free minute. */
 export function TimelineGrid({ date, scale }: { date: IsoDate; scale: TimeScale }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -51,13 +57,13 @@ export function TimelineGrid({ date, scale }: { date: IsoDate; scale: TimeScale 
           <View style={[styles.line, { backgroundColor: colors.divider }]} />
         </View>
       ))}
-      {HOURS.slice(0, -1).map((hour) => {
-        const startMinute = occupancy.findFreeMinuteInHour(hour);
-        const top = getOffsetAtMinute(scale, hour * MINUTES_PER_HOUR);
-        const height = getOffsetAtMinute(scale, (hour + 1) * MINUTES_PER_HOUR) - top;
+      {SLOTS.map((slot) => {
+        const startMinute = occupancy.findFirstFreeMinute(slot);
+        const top = getOffsetAtMinute(scale, slot.startMinute);
+        const height = getOffsetAtMinute(scale, getEndMinute(slot)) - top;
         return (
           <Pressable
-            key={hour}
+            key={slot.startMinute}
             role="button"
             aria-label={`Add a task at ${formatter.formatTime(startMinute)}`}
             hitSlop={{ left: gutterWidth }}
