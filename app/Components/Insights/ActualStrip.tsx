@@ -9,7 +9,7 @@ import { getOffsetAtMinute, type TimeScale } from '@Domain/Planner/timelineLayou
 import { addDays } from '@Domain/Time/isoDate';
 import type { IsoDate } from '@Domain/Time/types';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@Domain/Time/units';
-import { useFocusSessionsOnDate } from '@Hooks/Focus/useFocusHistory';
+import { useFocusTimeLookup } from '@Hooks/Focus/useFocusHistory';
 import { useDistractions } from '@Hooks/Insights/useUsageHistory';
 import { useToday } from '@Hooks/useClock';
 import { useTimeFormatter } from '@Hooks/useTimeFormatter';
@@ -52,8 +52,9 @@ export function ActualStrip({ date, scale }: ActualStripProps): ReactElement | n
   const { clock } = useServices();
   const formatter = useTimeFormatter();
   const today = useToday();
+  const readFocusTime = useFocusTimeLookup();
   // A session is stored under its start date, and can run past midnight.
-  const sessions = [...useFocusSessionsOnDate(addDays(date, -1)), ...useFocusSessionsOnDate(date)];
+  const sessions = [...readFocusTime(addDays(date, -1)), ...readFocusTime(date)];
   const focusIntervals = sessions.flatMap(({ intervals }) => intervals);
   const focusRanges = locateIntervals(focusIntervals, date, clock.toLocalTime);
   const distractionRanges = locateDistractions(useDistractions(date));

@@ -8,6 +8,7 @@ import {
   type FocusInterval,
   focusIntervalSchema,
   type FocusSession,
+  type FocusTime,
   sumIntervalsMs,
 } from './focusSession';
 import { sessionMinutesSchema, snapSessionMinutes } from './sessionLength';
@@ -61,19 +62,24 @@ export function createSession(
 }
 
 /** The open interval's length comes from the timer, so a clock change cannot alter it. */
-function closeIntervals(session: ActiveSession, now: Instant): FocusInterval[] {
-  const { plannedMinutes, timer, closedIntervals, resumedAt } = session;
-  const focusedMs = plannedMinutes * MS_PER_MINUTE - getTimerRemainingMs(timer, now);
+function closeIntervals(session: ActiveSession, remainingMs: number): FocusInterval[] {
+  const { plannedMinutes, closedIntervals, resumedAt } = session;
+  const focusedMs = plannedMinutes * MS_PER_MINUTE - remainingMs;
   const openMs = focusedMs - sumIntervalsMs(closedIntervals);
   return openMs > 0
     ? [...closedIntervals, { startMs: resumedAt, endMs: resumedAt + openMs }]
     : closedIntervals;
 }
 
+/** Returns the unpaused time of `session` up to its timer's last checkpoint. */
+export function getFocusTime(session: ActiveSession): FocusTime {
+  return { intervals: closeIntervals(session, session.timer.maxRemainingMs) };
+}
+
 export function pauseSession(session: ActiveSession, now: Instant): ActiveSession {
   return {
     ...session,
-    closedIntervals: closeIntervals(session, now),
+    closedIntervals: closeIntervals(session, getTimerRemainingMs(session.timer, now)),
     timer: pauseTimer(session.timer, now),
   };
 }
@@ -87,7 +93,8 @@ export function resumeSession(session: ActiveSession, now: Instant): ActiveSessi
 /** The result is `completed` if no time remains at `now`, and `abandoned` otherwise. */
 export function endSession(session: ActiveSession, now: Instant): FocusSession {
   const { id, plannedMinutes, startedAt, blockProfileId, task, timer } = session;
-  const intervals = closeIntervals(session, now);
+  const remainingMs = getTimerRemainingMs(timer, now);
+  const intervals = closeIntervals(session, remainingMs);
   const focusedMs = sumIntervalsMs(intervals);
   const stoppedAt = isTimerPaused(timer) ? now.epochMs : (intervals.at(-1)?.endMs ?? startedAt);
   const endedAt = Math.max(stoppedAt, startedAt + focusedMs);
@@ -97,7 +104,7 @@ export function endSession(session: ActiveSession, now: Instant): FocusSession {
     startedAt,
     endedAt,
     pausedMs: endedAt - startedAt - focusedMs,
-    state: getTimerRemainingMs(timer, now) === 0 ? 'completed' : 'abandoned',
+    state: remainingMs === 0 ? 'completed' : 'abandoned',
     blockProfileId,
     taskId: task?.id ?? null,
     intervals,

@@ -23,12 +23,15 @@ export const focusSessionSchema = v.object({
 /** A session that has ended. It is stored under the local date on which it started. */
 export type FocusSession = v.InferOutput<typeof focusSessionSchema>;
 
+/** The unpaused time of an ended or active session. */
+export type FocusTime = Pick<FocusSession, 'intervals'>;
+
 export function sumIntervalsMs(intervals: readonly FocusInterval[]): number {
   return intervals.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
 }
 
 /** Returns the unpaused time of `sessions`, rounded to whole minutes. */
-export function sumFocusMinutes(sessions: readonly FocusSession[]): number {
+export function sumFocusMinutes(sessions: readonly FocusTime[]): number {
   const totalMs = sessions.reduce((sumMs, { intervals }) => sumMs + sumIntervalsMs(intervals), 0);
   return Math.round(totalMs / MS_PER_MINUTE);
 }

@@ -1,9 +1,8 @@
-import { sumFocusMinutes } from '@Domain/Focus/focusSession';
 import { type PlanReview, reviewPlan } from '@Domain/Insights/dayReview';
 import type { StoppedOpenCounts } from '@Domain/Insights/stoppedOpen';
 import { getCoveredMs } from '@Domain/Insights/timeRange';
 import type { IsoDate } from '@Domain/Time/types';
-import { useFocusSessionsOnDate } from '@Hooks/Focus/useFocusHistory';
+import { useFocusMinutesOnDate } from '@Hooks/Focus/useFocusHistory';
 import { useTasksOnDate } from '@Hooks/Planner/useTasks';
 
 import { useDistractions, useStoppedOpenCounts, useUsageDay } from './useUsageHistory';
@@ -21,7 +20,7 @@ export function useDayReview(date: IsoDate): DayReview {
   return {
     ...reviewPlan(useTasksOnDate(date), distractions),
     ...useStoppedOpenCounts(date),
-    focusMinutes: sumFocusMinutes(useFocusSessionsOnDate(date)),
+    focusMinutes: useFocusMinutesOnDate(date),
     distractionMs: hasUsageData ? getCoveredMs(distractions) : null,
   };
 }

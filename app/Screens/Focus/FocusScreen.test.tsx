@@ -27,6 +27,16 @@ it('records one session when Start is tapped twice', async () => {
   expect(app.stores.focus.history.read('2027-01-12')).toHaveLength(1);
 });
 
+it('counts a running session in the total of today', async () => {
+  const app = await renderFocus({
+    arrange: ({ stores }) => stores.focus.startSession(buildSessionOptions()),
+  });
+
+  await app.advanceTime({ minutes: 10 });
+
+  expect(screen.getByText('10m today')).toBeOnTheScreen();
+});
+
 it('starts a session with the chosen profile', async () => {
   const app = await renderFocus({
     arrange: ({ stores }) => {

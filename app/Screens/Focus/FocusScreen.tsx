@@ -7,8 +7,7 @@ import { ScrollScreen } from '@Components/Screen';
 import { SettingsButton } from '@Components/SettingsButton';
 import { SocialButton } from '@Components/Social/SocialButton';
 import { TabHeader } from '@Components/TabHeader';
-import { sumFocusMinutes } from '@Domain/Focus/focusSession';
-import { useFocusSessionsOnDate } from '@Hooks/Focus/useFocusHistory';
+import { useFocusMinutesOnDate } from '@Hooks/Focus/useFocusHistory';
 import { useFocusPhase } from '@Hooks/Focus/useFocusPhase';
 import { useStartSession } from '@Hooks/Focus/useStartSession';
 import { useToday } from '@Hooks/useClock';
@@ -32,7 +31,7 @@ export function FocusScreen(): ReactElement {
   const phase = useFocusPhase();
   const startSession = useStartSession();
   const [task, selectTask] = useSelectedTask();
-  const focusMinutes = sumFocusMinutes(useFocusSessionsOnDate(useToday()));
+  const focusMinutes = useFocusMinutesOnDate(useToday());
   const { height } = useWindowDimensions();
   const isCompact = height < MIN_FOOTER_WINDOW_HEIGHT;
   const ringSize = Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, height * RING_HEIGHT_RATIO));
