@@ -3,6 +3,7 @@ import type { DateRange, IsoDate, TimeFormatSettings, Weekday } from '@Domain/Ti
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@Domain/Time/units';
 
 import { formatMonthName, formatWeekdayName, type NameWidth } from './calendarNames';
+import { padNumber } from './padNumber';
 
 export interface TimeFormatter {
   firstWeekday: Weekday;
@@ -26,10 +27,6 @@ export interface TimeFormatter {
 }
 
 const MONTH_FIRST_REGION_PATTERN = /-(US|CA|PH)\b/;
-
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
 
 /** The app's text is English, so names are English; the order and the clock follow the device. */
 export function createTimeFormatter(settings: TimeFormatSettings): TimeFormatter {

@@ -1,3 +1,4 @@
+import { isSameApp } from '@Domain/Launcher/appReference';
 import type { AppIdentity, InstalledApp, InstalledAppList } from '@Domain/Launcher/installedApp';
 import type { InstalledAppService } from '@Services/InstalledApps/InstalledAppService';
 import type { Unsubscribe } from '@Services/unsubscribe';
@@ -6,14 +7,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Emitter } from './Emitter';
 import { FakeDialog } from './FakeDialog';
 import type { SystemScreenDialog } from './systemScreen';
-
-function isSameApp(first: AppIdentity, second: AppIdentity): boolean {
-  return (
-    first.packageName === second.packageName &&
-    first.activityName === second.activityName &&
-    first.profileSerial === second.profileSerial
-  );
-}
 
 export class FakeInstalledAppService implements InstalledAppService {
   readonly state: StoreApi<InstalledAppList>;
