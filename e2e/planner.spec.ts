@@ -12,6 +12,28 @@ test('the timeline opens at the current time', async ({ page }) => {
   await expect(page.getByLabel('Now, 10:12')).toBeInViewport();
 });
 
+test('the timeline is at the current time after hours in the background', async ({
+  phone,
+  page,
+}) => {
+  await phone.evaluate(({ device }) => device.lifecycle.pause());
+  await phone.advanceTime({ hours: 10 });
+
+  await phone.evaluate(({ device }) => device.lifecycle.resume());
+
+  await expect(page.getByLabel('Now, 20:12')).toBeInViewport();
+});
+
+test('the timeline is at the current time after hours on another tab', async ({ phone, page }) => {
+  await page.getByRole('tab', { name: 'Focus' }).click();
+  await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
+  await phone.advanceTime({ hours: 10 });
+
+  await page.getByRole('tab', { name: 'Plan' }).click();
+
+  await expect(page.getByLabel('Now, 20:12')).toBeInViewport();
+});
+
 test('a tap on a slot plans a task that survives a restart', async ({ phone, page }) => {
   await page.getByRole('button', { name: 'Add a task at 12:00' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Write chapter 4');

@@ -17,6 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useAdjustTask } from '../Hooks/useAdjustTask';
+import { useReturnAfterAbsence } from '../Hooks/useReturnAfterAbsence';
 import { useTimelineDrag } from '../Hooks/useTimelineDrag';
 import { useTimelineMetrics } from '../Hooks/useTimelineMetrics';
 import { TIMELINE_TOP_PADDING, useTimelineScroll } from '../Hooks/useTimelineScroll';
@@ -60,7 +61,13 @@ export function Timeline({ date }: { date: IsoDate }): ReactElement {
   const scroll = useTimelineScroll({ scale, blocks }, initialMinute);
   const adjustTask = useAdjustTask();
   const drag = useTimelineDrag(scale, scroll, adjustTask);
-  const { ref: scrollRef, onScroll, onLayout } = scroll;
+  const { ref: scrollRef, onScroll, onLayout, scrollToMinute } = scroll;
+
+  useReturnAfterAbsence(() => {
+    if (isToday) {
+      scrollToMinute(clock.getState().minute);
+    }
+  });
 
   return (
     <>

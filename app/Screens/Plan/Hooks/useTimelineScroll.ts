@@ -30,6 +30,7 @@ export interface TimelineScroll {
   visibleHeight: SharedValue<number>;
   onScroll: ScrollHandlerProcessed;
   onLayout(event: LayoutChangeEvent): void;
+  scrollToMinute(minute: number): void;
 }
 
 /** Opens the timeline at `initialMinute`, and scrolls to a block that is added out of view. */
@@ -45,15 +46,19 @@ export function useTimelineScroll(
   const isPositioned = useRef(false);
   const previousBlocks = useRef(blocks);
 
+  function scrollToMinute(minute: number, height = visibleHeight.get()): void {
+    const topOffset = getOffsetAtMinute(scale, minute) - height * ANCHOR_FRACTION;
+    const topHour = Math.round(getMinuteAtOffset(scale, topOffset) / MINUTES_PER_HOUR);
+    const y = getOffsetAtMinute(scale, topHour * MINUTES_PER_HOUR);
+    ref.current?.scrollTo({ y, animated: false });
+  }
+
   function onLayout({ nativeEvent }: LayoutChangeEvent): void {
     const height = nativeEvent.layout.height - bottomClearance;
     visibleHeight.set(height);
     if (!isPositioned.current && height > 0) {
       isPositioned.current = true;
-      const topOffset = getOffsetAtMinute(scale, initialMinute) - height * ANCHOR_FRACTION;
-      const topHour = Math.round(getMinuteAtOffset(scale, topOffset) / MINUTES_PER_HOUR);
-      const y = getOffsetAtMinute(scale, topHour * MINUTES_PER_HOUR);
-      ref.current?.scrollTo({ y, animated: false });
+      scrollToMinute(initialMinute, height);
     }
   }
 
@@ -66,5 +71,5 @@ export function useTimelineScroll(
     }
   }, [blocks, offset, ref, visibleHeight]);
 
-  return { ref, offset, visibleHeight, onScroll, onLayout };
+  return { ref, offset, visibleHeight, onScroll, onLayout, scrollToMinute };
 }
