@@ -40,6 +40,22 @@ describe('rules', () => {
     expect(screen.queryByText('Blocking is on')).toBeNull();
   });
 
+  it('says that a session blocks a limited app whatever allowance remains', async () => {
+    const { stores } = await renderBlocker({ rules: [buildRule({ dailyLimitMinutes: 30 })] });
+
+    await runAndSettle(() => stores.focus.startSession(buildSessionOptions()));
+
+    expect(screen.getByText('30m left of 30m · Blocked while you focus')).toBeOnTheScreen();
+  });
+
+  it('requests the overlay permission when the block screen cannot show', async () => {
+    const { device } = await renderBlocker({ permissions: { overlay: false } });
+
+    await pressByRole('button', 'Allow');
+
+    expect(device.permissions.isGranted('overlay')).toBe(true);
+  });
+
   it('keeps the rule of an uninstalled app, under a readable name', async () => {
     const { device } = await renderBlocker();
 

@@ -4,6 +4,7 @@ import { Switch } from '@Components/Switch';
 import type { ThemeColors } from '@Constants/theme';
 import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
+import type { BlockReason, TargetStatus } from '@Domain/Blocker/blockPolicy';
 import type { BlockRule } from '@Domain/Blocker/blockRule';
 import { MS_PER_MINUTE } from '@Domain/Time/units';
 import { useRuleActions } from '@Hooks/Blocker/useGuardedSave';
@@ -16,11 +17,13 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 const WARNING_FRACTION = 0.75;
+/** These block a limited target whatever allowance remains. */
+const FOCUS_REASONS: readonly BlockReason[] = ['focusSession', 'protectedTask'];
 
 interface RuleRowProps {
   rule: BlockRule;
   /** Undefined until the enforcer has reported it. */
-  usedTodayMs: number | undefined;
+  status: TargetStatus | undefined;
   needsUsageAccess: boolean;
 }
 
@@ -38,7 +41,7 @@ function getUsageColor(colors: ThemeColors, usedFraction: number): string {
   return usedFraction >= WARNING_FRACTION ? colors.warning : colors.accentText;
 }
 
-export function RuleRow({ rule, usedTodayMs, needsUsageAccess }: RuleRowProps): ReactElement {
+export function RuleRow({ rule, status, needsUsageAccess }: RuleRowProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const formatter = useTimeFormatter();
@@ -51,8 +54,8 @@ export function RuleRow({ rule, usedTodayMs, needsUsageAccess }: RuleRowProps): 
       rule.target.type === 'app' &&
       !appsByPackage.has(rule.target.packageName),
   );
-  const usedMinutes = Math.floor((usedTodayMs ?? 0) / MS_PER_MINUTE);
-  const isUsageKnown = rule.enabled && !needsUsageAccess && usedTodayMs !== undefined;
+  const usedMinutes = Math.floor((status?.usedTodayMs ?? 0) / MS_PER_MINUTE);
+  const isUsageKnown = rule.enabled && !needsUsageAccess && status !== undefined;
   const usedFraction =
     isUsageKnown && rule.dailyLimitMinutes !== null ? usedMinutes / rule.dailyLimitMinutes : null;
 
@@ -61,7 +64,14 @@ export function RuleRow({ rule, usedTodayMs, needsUsageAccess }: RuleRowProps): 
     formatter,
     isUsageKnown ? (limitMinutes) => describeAllowance(usedMinutes, limitMinutes) : undefined,
   );
-  const notes = [needsUsageAccess && 'Needs usage access', isUninstalled && 'Not installed'];
+  const isBlockedForFocus =
+    rule.dailyLimitMinutes !== null &&
+    FOCUS_REASONS.some((reason) => reason === status?.block?.reason);
+  const notes = [
+    isBlockedForFocus && 'Blocked while you focus',
+    needsUsageAccess && 'Needs usage access',
+    isUninstalled && 'Not installed',
+  ];
 
   return (
     <ListRow

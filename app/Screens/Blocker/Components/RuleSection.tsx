@@ -11,6 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { OverlayBanner } from './OverlayBanner';
 import { RuleRow } from './RuleRow';
 
 export function RuleSection(): ReactElement {
@@ -41,13 +42,14 @@ export function RuleSection(): ReactElement {
   return (
     <>
       {rules.some(needsUsageAccess) && <UsageAccessBanner />}
+      <OverlayBanner />
       <SectionHeader title="Rules" action={addAction} />
       <ListGroup>
         {rules.map((rule) => (
           <RuleRow
             key={rule.id}
             rule={rule}
-            usedTodayMs={statuses.get(getTargetKey(rule.target))?.usedTodayMs}
+            status={statuses.get(getTargetKey(rule.target))}
             needsUsageAccess={needsUsageAccess(rule)}
           />
         ))}
