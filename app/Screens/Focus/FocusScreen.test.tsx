@@ -37,6 +37,14 @@ it('counts a running session in the total of today', async () => {
   expect(screen.getByText('10m today')).toBeOnTheScreen();
 });
 
+it('preselects the FOCUS task in progress', async () => {
+  const task = buildTask({ title: 'Write chapter 4', category: 'FOCUS', startMinute: 600 });
+
+  await renderFocus({ arrange: ({ stores }) => storeTasks(stores, [task]) });
+
+  expect(screen.getByRole('button', { name: /Write chapter 4/ })).toBeOnTheScreen();
+});
+
 it('starts a session with the chosen profile', async () => {
   const app = await renderFocus({
     arrange: ({ stores }) => {
