@@ -28,6 +28,7 @@ export interface PeriodUsage {
   screenTimeMs: number;
   /** Over the complete days, or over the partial ones if no day is complete. */
   dailyAverageMs: number;
+  completeDayCount: number;
   distractionMs: number;
   /** In descending order of foreground time. */
   apps: RankedApp[];
@@ -66,6 +67,7 @@ export function summarizePeriod(
     days,
     screenTimeMs: sumBy(recordedDays, getScreenTimeMs),
     dailyAverageMs: sumBy(averagedDays, getScreenTimeMs) / averagedDays.length,
+    completeDayCount: completeDays.length,
     // Short-form time comes from the journal, and can fall in an hour that has no usage data.
     distractionMs: sumBy(recordedDays, (day) =>
       Math.min(getCoveredMs(day.distractions), getScreenTimeMs(day)),

@@ -64,6 +64,14 @@ describe('periods', () => {
     expect(screen.getByText('vs 2h 10m on screen')).toBeVisible();
   });
 
+  it('says how many full days the average covers', async () => {
+    await renderInsights();
+
+    await pressByRole('radio', 'Week');
+
+    expect(screen.getByText('Screen time, average of 1 full day')).toBeVisible();
+  });
+
   it('names the gaps of a month in the summary', async () => {
     await renderInsights();
 

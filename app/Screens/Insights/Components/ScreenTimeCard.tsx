@@ -5,6 +5,7 @@ import type { PeriodUsage } from '@Domain/Insights/periodUsage';
 import { useToday } from '@Hooks/useClock';
 import { useTimeFormatter } from '@Hooks/useTimeFormatter';
 import { formatUsageMs } from '@Utils/describeUsage';
+import { formatCount } from '@Utils/formatCount';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +19,12 @@ interface ScreenTimeCardProps {
   usage: PeriodUsage;
 }
 
+function describeAverage(completeDayCount: number): string {
+  return completeDayCount === 0
+    ? 'daily average'
+    : `average of ${formatCount(completeDayCount, 'full day')}`;
+}
+
 export function ScreenTimeCard({ period, usage }: ScreenTimeCardProps): ReactElement {
   const series = buildChartSeries(period.unit, usage.days, useToday(), useTimeFormatter());
   const isDay = period.unit === 'day';
@@ -25,7 +32,7 @@ export function ScreenTimeCard({ period, usage }: ScreenTimeCardProps): ReactEle
   return (
     <Card>
       <Text variant="detail" tone="secondary">
-        {isDay ? 'Screen time' : 'Screen time, daily average'}
+        {isDay ? 'Screen time' : `Screen time, ${describeAverage(usage.completeDayCount)}`}
       </Text>
       <View style={styles.headline}>
         <Text variant="figure">{formatUsageMs(usage.dailyAverageMs)}</Text>
