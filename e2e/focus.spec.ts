@@ -49,3 +49,17 @@ test('a session continues after the app restarts', async ({ phone, page }) => {
 
   await expect(page.getByRole('timer')).toHaveText('15:00');
 });
+
+test('a toast leaves the Start button uncovered', async ({ phone, page }) => {
+  await phone.open({ route: ['Focus'] });
+  await page.getByRole('button', { name: 'New task' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Write chapter 4');
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  const undoButton = page.getByRole('button', { name: 'Undo' });
+  await undoButton.hover();
+  const undoBox = await undoButton.boundingBox();
+  const startBox = await page.getByRole('button', { name: 'Start', exact: true }).boundingBox();
+  expect(undoBox.y + undoBox.height).toBeLessThan(startBox.y);
+});

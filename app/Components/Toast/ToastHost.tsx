@@ -5,9 +5,13 @@ import FlashMessage, { type MessageComponentProps } from 'react-native-flash-mes
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 
 /** Clears the tab bar with its add button, and a screen's footer. */
 const BOTTOM_OFFSET = 100;
+
+/** Added to `BOTTOM_OFFSET` by a screen that has both the tab bar and a footer. */
+export const toastOffsetStore = createStore<number>(() => 0);
 
 // The library's default instance is the first one mounted, but when Android starts a second
 // activity and then finishes the first, toasts must go to the last one mounted.
@@ -29,7 +33,8 @@ export function getToastHost(): FlashMessage | null {
 function ToastFrame({ message, renderCustomContent }: MessageComponentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  const screenOffset = useStore(toastOffsetStore);
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET + screenOffset;
 
   return (
     <View style={[styles.frame, { paddingBottom }]}>

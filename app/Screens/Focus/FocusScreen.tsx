@@ -7,6 +7,7 @@ import { ScrollScreen } from '@Components/Screen';
 import { SettingsButton } from '@Components/SettingsButton';
 import { SocialButton } from '@Components/Social/SocialButton';
 import { TabHeader } from '@Components/TabHeader';
+import { useToastOffset } from '@Components/Toast/useToastOffset';
 import { useFocusMinutesOnDate } from '@Hooks/Focus/useFocusHistory';
 import { useFocusPhase } from '@Hooks/Focus/useFocusPhase';
 import { useStartSession } from '@Hooks/Focus/useStartSession';
@@ -25,6 +26,7 @@ const MAX_RING_SIZE = 264;
 const RING_HEIGHT_RATIO = 0.31;
 /** In a shorter window a fixed footer would hide the options, so the button scrolls with them. */
 const MIN_FOOTER_WINDOW_HEIGHT = 720;
+const FOOTER_HEIGHT = 72;
 
 export function FocusScreen(): ReactElement {
   const navigation = useNavigation();
@@ -35,6 +37,8 @@ export function FocusScreen(): ReactElement {
   const { height } = useWindowDimensions();
   const isCompact = height < MIN_FOOTER_WINDOW_HEIGHT;
   const ringSize = Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, height * RING_HEIGHT_RATIO));
+
+  useToastOffset(isCompact ? 0 : FOOTER_HEIGHT);
 
   const openSession = (): void => navigation.navigate('FocusSession');
   const mainButton =
