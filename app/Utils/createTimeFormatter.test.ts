@@ -42,7 +42,7 @@ describe('formatDate', () => {
   });
 
   it('puts the month first in the United States', () => {
-    expect(american.formatDate('2027-01-12', 'short')).toBe('Tue Jan 12');
+    expect(american.formatDate('2027-01-12', 'short')).toBe('Tue, Jan 12');
   });
 });
 

@@ -66,7 +66,8 @@ export function createTimeFormatter(settings: TimeFormatSettings): TimeFormatter
     },
     formatDate: (date, width) => {
       const weekday = formatWeekdayName(getWeekday(date), width);
-      return `${weekday}${width === 'long' ? ',' : ''} ${formatDayAndMonth(date, width)}`;
+      const hasComma = width === 'long' || isMonthFirst;
+      return `${weekday}${hasComma ? ',' : ''} ${formatDayAndMonth(date, width)}`;
     },
     formatDateWithYear: (date) =>
       `${formatDayAndMonth(date, 'long')}${isMonthFirst ? ',' : ''} ${getYear(date)}`,
