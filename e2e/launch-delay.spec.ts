@@ -1,6 +1,5 @@
+import { getButton } from './support/buttons';
 import { expect, test } from './support/test';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test.beforeEach(async ({ phone, page }) => {
   await phone.open({ route: ['AppList'] });

@@ -1,6 +1,5 @@
+import { getButton } from './support/buttons';
 import { expect, test } from './support/test';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 const countLaunches = (phone) =>
   phone.evaluate(({ device }) => device.installedApps.launchedApps.length);

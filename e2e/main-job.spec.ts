@@ -1,6 +1,5 @@
+import { getButton } from './support/buttons';
 import { expect, test } from './support/test';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('a new user pins, plans, blocks and focuses, and a restart loses nothing', async ({
   phone,

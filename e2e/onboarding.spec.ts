@@ -1,6 +1,5 @@
+import { getButton } from './support/buttons';
 import { expect, test } from './support/test';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test.beforeEach(({ phone }) => phone.open({ permissions: 'none', isOnboardingComplete: false }));
 

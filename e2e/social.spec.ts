@@ -3,19 +3,17 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { addTasks } from './support/addTasks';
+import { pressButton } from './support/buttons';
 import { API_URL } from './support/environment';
 import { Phone } from './support/Phone';
 import { expect, test } from './support/test';
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 const showTab = (page: Page, name: string) =>
   page.getByRole('radio', { name: new RegExp(`^${name}( \\(\\d+\\))?$`) }).click();
 
 async function submitField(page: Page, label: string, text: string, buttonName: string) {
   await page.getByRole('textbox', { name: label, exact: true }).fill(text);
-  await press(page, buttonName);
+  await pressButton(page, buttonName);
 }
 
 async function readMailedCode(page: Page, email: string): Promise<string> {
@@ -29,15 +27,15 @@ async function signUp(phone: Phone, name: string): Promise<void> {
   const { page } = phone;
   const email = `${randomUUID()}@example.com`;
   await phone.open({ route: ['Social'], usesRealTime: true });
-  await press(page, 'Sign in');
+  await pressButton(page, 'Sign in');
   await submitField(page, 'Email address', email, 'Send code');
   const code = await readMailedCode(page, email);
   await phone.pressHome();
   await phone.navigate('Social');
-  await press(page, 'Enter your code');
+  await pressButton(page, 'Enter your code');
   await submitField(page, 'Code', code, 'Verify code');
   await submitField(page, 'Display name', name, 'Continue');
-  await press(page, 'Share my weekly total');
+  await pressButton(page, 'Share my weekly total');
 }
 
 const testWithTwoUsers = test.extend<{ sam: Phone; lena: Phone }>({
@@ -56,7 +54,7 @@ const testWithTwoUsers = test.extend<{ sam: Phone; lena: Phone }>({
 
 testWithTwoUsers('a member sees the leaderboard change live', async ({ sam, lena }) => {
   await showTab(lena.page, 'Groups');
-  await press(lena.page, /^Start a group/);
+  await pressButton(lena.page, /^Start a group/);
   await submitField(lena.page, 'Group name', 'Early risers', 'Create group');
   const joinCode = await lena.page.getByText(/^[A-Z\d]{6}$/).innerText();
   await showTab(sam.page, 'Groups');
@@ -66,7 +64,7 @@ testWithTwoUsers('a member sees the leaderboard change live', async ({ sam, lena
   await expect(sam.page.getByLabel('Rank 1, Lena, 0m')).toBeVisible();
 
   await lena.navigate('Focus');
-  await press(lena.page, /^Start/);
+  await pressButton(lena.page, /^Start/);
   await lena.advanceTime({ minutes: 25 });
 
   await expect(sam.page.getByLabel('Rank 1, Lena, 25m')).toBeVisible();
@@ -77,19 +75,19 @@ testWithTwoUsers('a partner receives a plan and adds it to their day', async ({ 
   await showTab(lena.page, 'Partners');
   const partnerCode = await lena.page.getByText(/^[A-Z\d]{6}$/).innerText();
   await showTab(sam.page, 'Partners');
-  await press(sam.page, /^Add a partner/);
+  await pressButton(sam.page, /^Add a partner/);
   await submitField(sam.page, 'Their partner code', partnerCode, 'Send invitation');
-  await press(lena.page, 'Accept Sam');
+  await pressButton(lena.page, 'Accept Sam');
   await lena.navigate('Focus');
   const date = await sam.evaluate(({ stores }) => stores.clock.getState().date);
   await addTasks(sam, [{ date, title: 'Write chapter 4' }]);
   await sam.navigate('Plan');
 
-  await press(sam.page, 'Share plan');
-  await press(sam.page, /Send to Lena/);
-  await press(lena.page, 'Social, 1 new');
-  await press(lena.page, /^From Sam/);
-  await press(lena.page, 'Add to my plan for today');
+  await pressButton(sam.page, 'Share plan');
+  await pressButton(sam.page, /Send to Lena/);
+  await pressButton(lena.page, 'Social, 1 new');
+  await pressButton(lena.page, /^From Sam/);
+  await pressButton(lena.page, 'Add to my plan for today');
 
   await lena.navigate('Plan');
   await expect(lena.page.getByRole('button', { name: /^Write chapter 4, / })).toBeVisible();
@@ -97,11 +95,11 @@ testWithTwoUsers('a partner receives a plan and adds it to their day', async ({ 
 
 test('a dictated task opens in the editor', async ({ phone, page }) => {
   await phone.open({ route: ['Plan'], permissions: { microphone: false } });
-  await press(page, 'Add a task by voice');
-  await press(page, 'Continue');
+  await pressButton(page, 'Add a task by voice');
+  await pressButton(page, 'Continue');
   await phone.answerSystemDialog('Allow');
 
-  await press(page, 'Stop recording');
+  await pressButton(page, 'Stop recording');
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(
     'Write the quarterly report',

@@ -1,8 +1,7 @@
 import { SCREEN_LOADERS } from '@Routes/screenLoaders';
-import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
-import { renderApp, type RenderAppOptions, runAndSettle } from './renderApp';
+import { renderApp, type RenderAppOptions } from './renderApp';
 import { disposeAfterTest } from './setup/runtimeRegistry';
 
 type ScreenName = keyof typeof SCREEN_LOADERS;
@@ -24,11 +23,4 @@ export function renderShell(
 /** Renders `Screen` above Home, as the route `About`. */
 export function renderScreen(Screen: ComponentType) {
   return renderShell({ route: ['About'] }, { About: Screen });
-}
-
-export function pressByRole(role: string, name: string | RegExp): Promise<void> {
-  return runAndSettle(() => {
-    // The handler's promise is not awaited: it stays pending while a dialog is open.
-    fireEvent.press(screen.getByRole(role, { name }));
-  });
 }

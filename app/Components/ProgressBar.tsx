@@ -1,5 +1,6 @@
 import { RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
+import { clamp } from '@Domain/Common/clamp';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -14,7 +15,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ progress, color, label, style }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, progress || 0)) * 100);
+  const percent = Math.round(clamp(progress || 0, 0, 1) * 100);
 
   return (
     <View

@@ -1,6 +1,7 @@
 import { useDialog } from '@Hooks/useDialog';
 import { useRoute } from '@react-navigation/native';
-import { pressByRole, renderScreen } from '@test/renderScreen';
+import { pressByRole } from '@test/interactions/controls';
+import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 

@@ -1,5 +1,6 @@
 import { Button } from '@Components/Button';
-import { pressByRole, renderScreen } from '@test/renderScreen';
+import { pressByRole } from '@test/interactions/controls';
+import { renderScreen } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 import { useDialog } from './useDialog';

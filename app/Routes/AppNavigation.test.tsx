@@ -1,7 +1,8 @@
 import { Text } from '@Components/Text';
 import { useRoute } from '@react-navigation/native';
+import { pressByRole } from '@test/interactions/controls';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole, renderShell } from '@test/renderScreen';
+import { renderShell } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard } from 'react-native';

@@ -1,4 +1,5 @@
-import { pressByRole, renderShell } from '@test/renderScreen';
+import { pressByRole } from '@test/interactions/controls';
+import { renderShell } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 const renderWithUnreadableRecord = () =>

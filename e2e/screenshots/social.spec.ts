@@ -8,6 +8,7 @@ import {
   createServerWithUsers,
 } from '../../test/factories/social';
 import type { FakeServer } from '../../test/FakeServer/FakeServer';
+import { pressButton } from '../support/buttons';
 import { captureScene } from '../support/captureScene';
 import { API_URL } from '../support/environment';
 import type { OpenOptions, Phone } from '../support/Phone';
@@ -17,8 +18,6 @@ type Scene = Setup & { phone: Phone; page: Page };
 
 const UNUSUAL_NAMES = ['Maximiliana Featherstonehaugh-Montgomery', 'ليلى', '王小明'];
 
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 const showTab = (page: Page, name: RegExp) => page.getByRole('radio', { name }).first().click();
 
 /** The scenes use the in-memory server, whose data does not depend on the real date. */
@@ -96,19 +95,19 @@ async function queuePlanOffline({ phone, noor }: Scene): Promise<void> {
 
 async function submitEmail({ page }: Scene): Promise<void> {
   await page.getByRole('textbox').fill('lena@example.com');
-  await press(page, 'Send code');
+  await pressButton(page, 'Send code');
 }
 
 async function submitCode({ page, server }: Scene): Promise<void> {
   const codeField = page.getByRole('textbox', { name: 'Code' });
   await codeField.waitFor();
   await codeField.fill(server.signInCodesByEmail.get('lena@example.com')!);
-  await press(page, 'Verify code');
+  await pressButton(page, 'Verify code');
 }
 
 async function startRecording({ page }: Scene): Promise<void> {
-  await press(page, 'Add a task by voice');
-  await press(page, 'Continue');
+  await pressButton(page, 'Add a task by voice');
+  await pressButton(page, 'Continue');
   // A click during the sheet's opening animation makes Playwright scroll the sheet's container.
   await page.getByText(/^0:0[1-9]$/).waitFor();
 }
@@ -118,7 +117,7 @@ captureScene('sign-in-email', { route: ['SignIn'] });
 captureServerScene('sign-in-code', { route: ['SignIn'] }, async (scene) => {
   await submitEmail(scene);
   await scene.page.getByRole('textbox', { name: 'Code' }).fill('123456');
-  await press(scene.page, 'Verify code');
+  await pressButton(scene.page, 'Verify code');
 });
 captureServerScene('sign-in-name', { route: ['SignIn'] }, async (scene) => {
   await submitEmail(scene);
@@ -128,7 +127,7 @@ captureServerScene('sign-in-sharing', { route: ['SignIn'] }, async (scene) => {
   await submitEmail(scene);
   await submitCode(scene);
   await scene.page.getByRole('textbox', { name: 'Display name' }).fill('Lena');
-  await press(scene.page, 'Continue');
+  await pressButton(scene.page, 'Continue');
 });
 
 captureServerScene('social-empty', SOCIAL, signIn);
@@ -180,7 +179,7 @@ captureServerScene('social-partner-names', SOCIAL, async (scene) => {
 });
 captureSignedInScene('social-add-partner', async ({ page }) => {
   await showTab(page, /^Partners/);
-  await press(page, /^Add a partner/);
+  await pressButton(page, /^Add a partner/);
 });
 captureSignedInScene('social-queued-plan', async (scene) => {
   await showTab(scene.page, /^Partners/);
@@ -196,16 +195,16 @@ captureSignedInScene('social-notices', async (scene) => {
 });
 captureSignedInScene('social-received-plan', async ({ page }) => {
   await showTab(page, /^Partners/);
-  await press(page, /^From Noor/);
+  await pressButton(page, /^From Noor/);
 });
-captureSignedInScene('social-account', ({ page }) => press(page, 'Account'));
+captureSignedInScene('social-account', ({ page }) => pressButton(page, 'Account'));
 
 captureScene('voice-disclosure', { route: ['Plan'] }, ({ page }) =>
-  press(page, 'Add a task by voice'),
+  pressButton(page, 'Add a task by voice'),
 );
 captureServerScene('voice-listening', { route: ['Plan'] }, startRecording);
 captureServerScene('voice-processing', { route: ['Plan'] }, async (scene) => {
   scene.server.delay('parseVoiceTask');
   await startRecording(scene);
-  await press(scene.page, 'Stop recording');
+  await pressButton(scene.page, 'Stop recording');
 });

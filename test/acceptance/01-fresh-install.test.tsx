@@ -1,5 +1,5 @@
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 async function skipOnboarding() {

@@ -1,5 +1,5 @@
-import { enterTitle, pressButton, renderPlan } from '@test/plannerActions';
-import { pressByRole } from '@test/renderScreen';
+import { pressButton, pressByRole } from '@test/interactions/controls';
+import { enterTitle, renderPlan } from '@test/interactions/planner';
 import { screen } from '@testing-library/react-native';
 
 async function createWorkTask() {

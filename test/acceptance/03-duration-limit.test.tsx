@@ -1,4 +1,5 @@
-import { enterTitle, pickStart, pressButton, renderPlan } from '@test/plannerActions';
+import { pressButton } from '@test/interactions/controls';
+import { enterTitle, pickStart, renderPlan } from '@test/interactions/planner';
 import { screen } from '@testing-library/react-native';
 
 async function saveOneHourTaskAt(startMinute) {

@@ -1,5 +1,6 @@
 import { buildTask } from '@test/factories/task';
-import { pressButton, renderPlan } from '@test/plannerActions';
+import { pressButton } from '@test/interactions/controls';
+import { renderPlan } from '@test/interactions/planner';
 import { screen } from '@testing-library/react-native';
 
 async function openOnTheNextDay() {

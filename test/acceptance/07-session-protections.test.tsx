@@ -1,6 +1,6 @@
 import { buildProfile, buildRule } from '@test/factories/blocker';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 
 const MESSAGE = { appLabel: 'Chat', title: 'New message', body: 'Lunch?' };
 

@@ -1,6 +1,6 @@
 import { buildRule } from '@test/factories/blocker';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 async function pauseInStrictMode() {

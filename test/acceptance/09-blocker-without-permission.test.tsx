@@ -1,6 +1,6 @@
 import { buildRule } from '@test/factories/blocker';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 async function revokeDetection() {

@@ -1,6 +1,6 @@
 import { FakeServer } from '@test/FakeServer/FakeServer';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 async function dictateOffline() {

@@ -1,6 +1,6 @@
-import { getDimLayer, openHomeSettings, setSlider } from '@test/launcherInteractions';
+import { pressByRole, setSlider } from '@test/interactions/controls';
+import { getDimLayer, openHomeSettings } from '@test/interactions/launcher';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 
 describe('Acceptance check 11: home settings', () => {
   it('darkens the preview when the dim is set to 60%', async () => {

@@ -1,5 +1,6 @@
 import { buildRule, VIDEO_APP } from '@test/factories/blocker';
-import { pressByRole, renderShell } from '@test/renderScreen';
+import { pressByRole } from '@test/interactions/controls';
+import { renderShell } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 

@@ -1,8 +1,8 @@
 import { buildRule, buildSessionOptions } from '@test/factories/blocker';
 import { buildTask, storeTasks } from '@test/factories/task';
 import { arrangeVisits } from '@test/factories/usage';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 const SUMMARY_NAME = 'Day summary: 1 of 2 done, 25m focus, 10m distracted';

@@ -1,7 +1,7 @@
 import { createServerWithUsers } from '@test/factories/social';
 import { buildTask, storeTasks } from '@test/factories/task';
+import { pressByRole } from '@test/interactions/controls';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { renderSignedIn } from '@test/renderSignedIn';
 import { screen } from '@testing-library/react-native';
 

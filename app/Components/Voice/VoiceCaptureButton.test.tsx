@@ -1,7 +1,7 @@
 import { FakeServer } from '@test/FakeServer/FakeServer';
 import { HttpError } from '@test/FakeServer/ServerState';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 const pressMicrophone = () => pressByRole('button', 'Add a task by voice');

@@ -14,10 +14,7 @@ export const blockProfileSchema = v.object({
     v.string(),
     v.trim(),
     v.nonEmpty('Enter a name'),
-    v.check(
-      (name) => [...name].length <= MAX_PROFILE_NAME_LENGTH,
-      `Use at most ${MAX_PROFILE_NAME_LENGTH} characters`,
-    ),
+    v.maxCodePoints(MAX_PROFILE_NAME_LENGTH, `Use at most ${MAX_PROFILE_NAME_LENGTH} characters`),
   ),
   /** The id of a deleted rule is ignored. The default profile ignores this list. */
   ruleIds: v.array(v.string()),

@@ -79,7 +79,7 @@ describe('a rule change', () => {
 
   it('is allowed for a schedule exactly when no blocked minute is lost', () => {
     const minute = fc.integer({ min: 0, max: 47 }).map((index) => index * 30);
-    const blocks = ([start, end], value) =>
+    const isBlocked = ([start, end], value) =>
       start < end ? start <= value && value < end : value >= start || value < end;
     const minutes = Array.from({ length: 48 }, (_, index) => index * 30);
 
@@ -90,7 +90,7 @@ describe('a rule change', () => {
           buildScheduleRule(...next),
         );
         expect(decision === 'allowed').toBe(
-          minutes.every((value) => !blocks(previous, value) || blocks(next, value)),
+          minutes.every((value) => !isBlocked(previous, value) || isBlocked(next, value)),
         );
       }),
       { seed: 5, numRuns: 1000 },

@@ -1,3 +1,4 @@
+import { sumBy } from '@Domain/Common/collections';
 import type { IsoDate } from '@Domain/Time/types';
 
 /** The focus minutes at which each level starts. They are fixed, so that years can be compared. */
@@ -30,7 +31,7 @@ export function summarizeFocus(
   const maxMinutes = Math.max(...focusDays.map(({ minutes }) => minutes));
 
   return {
-    totalMinutes: focusDays.reduce((total, { minutes }) => total + minutes, 0),
+    totalMinutes: sumBy(focusDays, ({ minutes }) => minutes),
     focusDayCount: focusDays.length,
     bestDay: focusDays.find(({ minutes }) => minutes === maxMinutes) ?? null,
   };

@@ -1,3 +1,4 @@
+import { sumBy } from '@Domain/Common/collections';
 import { MS_PER_MINUTE } from '@Domain/Time/units';
 import * as v from 'valibot';
 
@@ -27,12 +28,12 @@ export type FocusSession = v.InferOutput<typeof focusSessionSchema>;
 export type FocusTime = Pick<FocusSession, 'intervals'>;
 
 export function sumIntervalsMs(intervals: readonly FocusInterval[]): number {
-  return intervals.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
+  return sumBy(intervals, ({ startMs, endMs }) => endMs - startMs);
 }
 
 /** Returns the unpaused time of `sessions`, rounded to whole minutes. */
 export function sumFocusMinutes(sessions: readonly FocusTime[]): number {
-  const totalMs = sessions.reduce((sumMs, { intervals }) => sumMs + sumIntervalsMs(intervals), 0);
+  const totalMs = sumBy(sessions, ({ intervals }) => sumIntervalsMs(intervals));
   return Math.round(totalMs / MS_PER_MINUTE);
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '@Domain/Common/clamp';
 import { MS_PER_MINUTE } from '@Domain/Time/units';
 
 /** The axis has two steps, so each of these gives round labels. */
@@ -29,7 +30,7 @@ export function getColumnX(frame: ChartFrame, valueCount: number, index: number)
 
 export function getColumnIndex(frame: ChartFrame, valueCount: number, x: number): number {
   const index = Math.floor(((x - frame.left) / frame.width) * valueCount);
-  return Math.min(valueCount - 1, Math.max(0, index));
+  return clamp(index, 0, valueCount - 1);
 }
 
 export function layOutChart(

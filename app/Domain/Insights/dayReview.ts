@@ -1,8 +1,8 @@
+import { sumBy } from '@Domain/Common/collections';
 import { getEndMinute, type Task } from '@Domain/Planner/task';
 import type { IsoDate } from '@Domain/Time/types';
 import { MS_PER_MINUTE } from '@Domain/Time/units';
 
-import { sumBy } from './collections';
 import type { Distraction } from './distraction';
 import {
   getCoveredMs,

@@ -1,7 +1,7 @@
+import { groupBy } from '@Domain/Common/collections';
 import type { IsoDate } from '@Domain/Time/types';
 import * as v from 'valibot';
 
-import { groupBy } from './collections';
 import {
   type LocalTimeConverter,
   mergeRanges,

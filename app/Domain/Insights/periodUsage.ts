@@ -1,7 +1,7 @@
+import { groupBy, sumBy } from '@Domain/Common/collections';
 import { listDates } from '@Domain/Time/isoDate';
 import type { DateRange, IsoDate } from '@Domain/Time/types';
 
-import { groupBy, sumBy } from './collections';
 import type { Distraction } from './distraction';
 import { getCoveredMs } from './timeRange';
 import {

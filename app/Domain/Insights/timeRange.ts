@@ -1,7 +1,6 @@
+import { sumBy } from '@Domain/Common/collections';
 import type { LocalTime } from '@Domain/Time/types';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@Domain/Time/units';
-
-import { sumBy } from './collections';
 
 /** A range in milliseconds. `endMs` is exclusive. */
 export interface TimeRange {

@@ -1,8 +1,9 @@
+import { clamp } from '@Domain/Common/clamp';
+import { sumBy } from '@Domain/Common/collections';
 import { addDays, listDates } from '@Domain/Time/isoDate';
 import type { DateRange, IsoDate, LocalTime } from '@Domain/Time/types';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@Domain/Time/units';
 
-import { sumBy } from './collections';
 import type { UsageReader } from './periodUsage';
 
 /** A percentage of less time than this is noise. */
@@ -13,7 +14,7 @@ function getElapsedFraction(date: IsoDate, hour: number, now: LocalTime): number
   if (date !== now.date) {
     return date < now.date ? 1 : 0;
   }
-  return Math.min(1, Math.max(0, now.minute / MINUTES_PER_HOUR - hour));
+  return clamp(now.minute / MINUTES_PER_HOUR - hour, 0, 1);
 }
 
 /**

@@ -1,8 +1,8 @@
 import { FakeDeviceClock } from '@dev/Fakes/FakeDeviceClock';
+import { sumBy } from '@Domain/Common/collections';
 import { buildInterval, minutes } from '@test/factories/usage';
 import fc from 'fast-check';
 
-import { sumBy } from './collections';
 import { buildUsageDays, getScreenTimeMs, isCompleteDay } from './usageDay';
 
 function buildDays(intervals, clock = new FakeDeviceClock()) {

@@ -1,8 +1,8 @@
+import { groupBy, sumBy } from '@Domain/Common/collections';
 import type { IsoDate } from '@Domain/Time/types';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@Domain/Time/units';
 import * as v from 'valibot';
 
-import { groupBy, sumBy } from './collections';
 import type { UsageInterval } from './deviceActivity';
 import { type LocalTimeConverter, splitByLocalHour, type TimeRange } from './timeRange';
 

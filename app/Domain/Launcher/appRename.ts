@@ -14,10 +14,7 @@ const MAX_CUSTOM_LABEL_LENGTH = 40;
 export const customLabelSchema = v.pipe(
   v.string(),
   v.transform((text) => text.trim().replace(/\s+/g, ' ')),
-  v.check(
-    (text) => Array.from(text).length <= MAX_CUSTOM_LABEL_LENGTH,
-    `Use ${MAX_CUSTOM_LABEL_LENGTH} characters or fewer`,
-  ),
+  v.maxCodePoints(MAX_CUSTOM_LABEL_LENGTH, `Use ${MAX_CUSTOM_LABEL_LENGTH} characters or fewer`),
 );
 
 export const appRenameSchema = v.object({

@@ -1,3 +1,4 @@
+import { clamp } from '@Domain/Common/clamp';
 import * as v from 'valibot';
 
 const CLOCK_STYLES = ['analog', 'digital', 'words', 'dayProgress'] as const;
@@ -38,16 +39,17 @@ export const widgetBindingSchema = v.object({ widgetId: v.string(), systemWidget
 export type WidgetBinding = v.InferOutput<typeof widgetBindingSchema>;
 
 export function clampWidgetHeightDp(heightDp: number): number {
-  return Math.min(MAX_WIDGET_HEIGHT_DP, Math.max(MIN_WIDGET_HEIGHT_DP, Math.round(heightDp)));
+  return clamp(Math.round(heightDp), MIN_WIDGET_HEIGHT_DP, MAX_WIDGET_HEIGHT_DP);
 }
 
-/** The limit counts code points, each of which is at most two UTF-16 units. */
+const noteTextSchema = v.pipe(v.string(), v.maxCodePoints(MAX_NOTE_LENGTH));
+
 export function isWithinNoteLimit(text: string): boolean {
-  return text.length <= 2 * MAX_NOTE_LENGTH && Array.from(text).length <= MAX_NOTE_LENGTH;
+  return v.is(noteTextSchema, text);
 }
 
 export const scratchNoteSchema = v.object({
-  text: v.pipe(v.string(), v.check(isWithinNoteLimit)),
+  text: noteTextSchema,
   updatedAtEpochMs: v.nullable(v.number()),
 });
 

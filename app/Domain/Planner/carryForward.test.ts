@@ -25,14 +25,14 @@ const WEDNESDAY = '2027-01-13';
 
 const scanStoredDates = () => listDates({ startDate: '2027-01-01', endDate: '2027-01-31' });
 
-const carry = (plan, today) => carryForwardTasks(plan, { today, nowMs: 1, scanStoredDates });
+const carryPlan = (plan, today) => carryForwardTasks(plan, { today, nowMs: 1, scanStoredDates });
 
-const rollOver = (plan, today) => previewChange(plan, carry(plan, today) ?? { writes: [] });
+const rollOver = (plan, today) => previewChange(plan, carryPlan(plan, today) ?? { writes: [] });
 
 const patchFirstTask = (plan, date, patch) =>
   previewChange(plan, updateTask(listTasksOnDate(plan, date)[0], patch, 2));
 
-const summarize = (plan) =>
+const summarizePlan = (plan) =>
   listPlanTasks(plan, MONDAY, WEDNESDAY).map((task) => `${task.date} ${task.status}`);
 
 const CARRIED_PLAN = rollOver(buildPlan([buildTask({ date: MONDAY })]), TUESDAY);
@@ -103,19 +103,22 @@ describe('carryForwardTasks', () => {
 
 describe('when the clock goes back', () => {
   it('removes an unedited copy and plans its original again', () => {
-    expect(summarize(rollOver(CARRIED_PLAN, MONDAY))).toEqual(['2027-01-11 planned']);
+    expect(summarizePlan(rollOver(CARRIED_PLAN, MONDAY))).toEqual(['2027-01-11 planned']);
   });
 
   it('keeps an edited copy', () => {
     const plan = patchFirstTask(CARRIED_PLAN, TUESDAY, { notes: 'Edited' });
 
-    expect(summarize(rollOver(plan, MONDAY))).toEqual(['2027-01-11 skipped', '2027-01-12 planned']);
+    expect(summarizePlan(rollOver(plan, MONDAY))).toEqual([
+      '2027-01-11 skipped',
+      '2027-01-12 planned',
+    ]);
   });
 
   it('keeps a copy whose original was deleted', () => {
     const plan = previewChange(CARRIED_PLAN, deleteTask(listTasksOnDate(CARRIED_PLAN, MONDAY)[0]));
 
-    expect(summarize(rollOver(plan, MONDAY))).toEqual(['2027-01-12 planned']);
+    expect(summarizePlan(rollOver(plan, MONDAY))).toEqual(['2027-01-12 planned']);
   });
 });
 
@@ -124,13 +127,16 @@ describe('completing a carried original', () => {
     previewChange(plan, setTaskStatus(plan, listTasksOnDate(plan, MONDAY)[0], 'done', 3));
 
   it('removes its unedited copy', () => {
-    expect(summarize(completeOriginal(CARRIED_PLAN))).toEqual(['2027-01-11 done']);
+    expect(summarizePlan(completeOriginal(CARRIED_PLAN))).toEqual(['2027-01-11 done']);
   });
 
   it('keeps its edited copy', () => {
     const plan = patchFirstTask(CARRIED_PLAN, TUESDAY, { notes: 'Edited' });
 
-    expect(summarize(completeOriginal(plan))).toEqual(['2027-01-11 done', '2027-01-12 planned']);
+    expect(summarizePlan(completeOriginal(plan))).toEqual([
+      '2027-01-11 done',
+      '2027-01-12 planned',
+    ]);
   });
 });
 
@@ -150,7 +156,7 @@ describe('left-over tasks', () => {
   it('are moved to today without a duplicate', () => {
     const change = moveTasksToDate(plan, listLeftOverTasks(plan, WEDNESDAY), WEDNESDAY, 2);
 
-    expect(summarize(previewChange(plan, change))).toEqual([
+    expect(summarizePlan(previewChange(plan, change))).toEqual([
       '2027-01-11 skipped',
       '2027-01-13 planned',
     ]);
@@ -167,7 +173,7 @@ describe('for any tasks and any sequence of dates', () => {
       fc.property(tasksArbitrary, datesArbitrary, (tasks, dates) => {
         const plan = dates.reduce(rollOver, buildPlan(tasks));
 
-        expect(carry(plan, dates.at(-1))).toBeNull();
+        expect(carryPlan(plan, dates.at(-1))).toBeNull();
       }),
     );
   });

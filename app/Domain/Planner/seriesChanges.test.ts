@@ -13,7 +13,7 @@ const SERIES_PLAN = buildPlan([], [buildSeries({ title: 'Gym' })]);
 
 const getInstance = (plan, date) => listTasksOnDate(plan, date)[0];
 
-function edit(plan, date, patch, scope) {
+function editInstance(plan, date, patch, scope) {
   const task = getInstance(plan, date);
   return previewChange(plan, editTask(plan, task, { ...task, ...patch }, scope, CONTEXT));
 }
@@ -25,7 +25,7 @@ const setStatus = (plan, date, status) =>
   previewChange(plan, updateTask(getInstance(plan, date), { status }, 1));
 
 /** The day of the month and the title of each task from Monday 11 to Sunday 24 January. */
-const summarize = (plan) =>
+const summarizePlan = (plan) =>
   listPlanTasks(plan, '2027-01-11', '2027-01-24').map(
     (task) => `${task.date.slice(8)} ${task.title}`,
   );
@@ -36,13 +36,13 @@ describe('a new series', () => {
 
     const change = addTask(plan, buildTaskInput({ title: 'Gym', repeatWeekdays: [2] }), CONTEXT);
 
-    expect(summarize(previewChange(plan, change))).toEqual(['12 Gym', '19 Gym']);
+    expect(summarizePlan(previewChange(plan, change))).toEqual(['12 Gym', '19 Gym']);
   });
 
   it('uses 0 for Sunday', () => {
     const plan = buildPlan([], [buildSeries({ title: 'Gym', repeatWeekdays: [0] })]);
 
-    expect(summarize(plan)).toEqual(['17 Gym', '24 Gym']);
+    expect(summarizePlan(plan)).toEqual(['17 Gym', '24 Gym']);
   });
 
   it('has no horizon', () => {
@@ -53,7 +53,7 @@ describe('a new series', () => {
     const plan = buildPlan([buildTask({ status: 'done' })]);
 
     const tasks = listPlanTasks(
-      edit(plan, '2027-01-12', { repeatWeekdays: [2] }, 'single'),
+      editInstance(plan, '2027-01-12', { repeatWeekdays: [2] }, 'single'),
       '2027-01-12',
       '2027-01-19',
     );
@@ -64,102 +64,112 @@ describe('a new series', () => {
 
 describe('a change to one instance', () => {
   it('edits only that instance', () => {
-    const plan = edit(SERIES_PLAN, '2027-01-13', { title: 'Swim' }, 'single');
+    const plan = editInstance(SERIES_PLAN, '2027-01-13', { title: 'Swim' }, 'single');
 
-    expect(summarize(plan)).toEqual(['11 Gym', '13 Swim', '18 Gym', '20 Gym']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '13 Swim', '18 Gym', '20 Gym']);
   });
 
   it('deletes only that instance', () => {
     const plan = remove(SERIES_PLAN, '2027-01-13', 'single');
 
-    expect(summarize(plan)).toEqual(['11 Gym', '18 Gym', '20 Gym']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '18 Gym', '20 Gym']);
   });
 
   it('moves it to a date that has an instance of its own', () => {
-    const plan = edit(SERIES_PLAN, '2027-01-13', { date: '2027-01-18' }, 'single');
+    const plan = editInstance(SERIES_PLAN, '2027-01-13', { date: '2027-01-18' }, 'single');
 
-    expect(summarize(plan)).toEqual(['11 Gym', '18 Gym', '18 Gym', '20 Gym']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '18 Gym', '18 Gym', '20 Gym']);
   });
 
   it('moves it back to its own date without a duplicate', () => {
-    const movedPlan = edit(SERIES_PLAN, '2027-01-13', { date: '2027-01-14' }, 'single');
+    const movedPlan = editInstance(SERIES_PLAN, '2027-01-13', { date: '2027-01-14' }, 'single');
 
-    const plan = edit(movedPlan, '2027-01-14', { date: '2027-01-13' }, 'single');
+    const plan = editInstance(movedPlan, '2027-01-14', { date: '2027-01-13' }, 'single');
 
-    expect(summarize(plan)).toEqual(['11 Gym', '13 Gym', '18 Gym', '20 Gym']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '13 Gym', '18 Gym', '20 Gym']);
   });
 });
 
 describe('a change to all future instances', () => {
   it('includes the selected instance', () => {
-    const plan = edit(SERIES_PLAN, '2027-01-13', { title: 'Swim' }, 'future');
+    const plan = editInstance(SERIES_PLAN, '2027-01-13', { title: 'Swim' }, 'future');
 
-    expect(summarize(plan)).toEqual(['11 Gym', '13 Swim', '18 Swim', '20 Swim']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '13 Swim', '18 Swim', '20 Swim']);
   });
 
   it('changes the repeat days', () => {
-    const plan = edit(SERIES_PLAN, '2027-01-13', { repeatWeekdays: [5] }, 'future');
+    const plan = editInstance(SERIES_PLAN, '2027-01-13', { repeatWeekdays: [5] }, 'future');
 
-    expect(summarize(plan)).toEqual(['11 Gym', '15 Gym', '22 Gym']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '15 Gym', '22 Gym']);
   });
 
   it('ends the series with the selected instance when no repeat day is left', () => {
-    const plan = edit(SERIES_PLAN, '2027-01-13', { repeatWeekdays: [] }, 'future');
+    const plan = editInstance(SERIES_PLAN, '2027-01-13', { repeatWeekdays: [] }, 'future');
 
-    expect(summarize(plan)).toEqual(['11 Gym', '13 Gym']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '13 Gym']);
   });
 
   it('replaces an earlier edit of later instances', () => {
-    const splitPlan = edit(SERIES_PLAN, '2027-01-20', { title: 'Run' }, 'future');
+    const splitPlan = editInstance(SERIES_PLAN, '2027-01-20', { title: 'Run' }, 'future');
 
-    const plan = edit(splitPlan, '2027-01-13', { title: 'Swim' }, 'future');
+    const plan = editInstance(splitPlan, '2027-01-13', { title: 'Swim' }, 'future');
 
-    expect(summarize(plan)).toEqual(['11 Gym', '13 Swim', '18 Swim', '20 Swim']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '13 Swim', '18 Swim', '20 Swim']);
   });
 
   it('does not restore a deleted instance', () => {
-    const plan = edit(remove(SERIES_PLAN, '2027-01-18', 'single'), '2027-01-13', {}, 'future');
+    const plan = editInstance(
+      remove(SERIES_PLAN, '2027-01-18', 'single'),
+      '2027-01-13',
+      {},
+      'future',
+    );
 
-    expect(summarize(plan)).toEqual(['11 Gym', '13 Gym', '20 Gym']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '13 Gym', '20 Gym']);
   });
 
   it('does not extend a series that was ended', () => {
-    const plan = edit(remove(SERIES_PLAN, '2027-01-20', 'future'), '2027-01-13', {}, 'future');
+    const plan = editInstance(
+      remove(SERIES_PLAN, '2027-01-20', 'future'),
+      '2027-01-13',
+      {},
+      'future',
+    );
 
-    expect(summarize(plan)).toEqual(['11 Gym', '13 Gym', '18 Gym']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '13 Gym', '18 Gym']);
   });
 
   it('does not restore a deleted series from an instance that was moved before its start', () => {
-    const movedPlan = edit(SERIES_PLAN, '2027-01-18', { date: '2027-01-10' }, 'single');
+    const movedPlan = editInstance(SERIES_PLAN, '2027-01-18', { date: '2027-01-10' }, 'single');
     const deletedPlan = remove(movedPlan, '2027-01-11', 'future');
 
-    const plan = edit(deletedPlan, '2027-01-10', { title: 'Swim' }, 'future');
+    const plan = editInstance(deletedPlan, '2027-01-10', { title: 'Swim' }, 'future');
 
     expect(listPlanTasks(plan, '2027-01-10', '2027-01-24')).toMatchObject([{ title: 'Swim' }]);
   });
 
   it('keeps an instance that was moved back to its own date after the end of its series', () => {
-    const movedPlan = edit(SERIES_PLAN, '2027-01-18', { date: '2027-01-12' }, 'single');
+    const movedPlan = editInstance(SERIES_PLAN, '2027-01-18', { date: '2027-01-12' }, 'single');
     const endedPlan = remove(movedPlan, '2027-01-13', 'future');
-    const returnedPlan = edit(endedPlan, '2027-01-12', { date: '2027-01-18' }, 'single');
+    const returnedPlan = editInstance(endedPlan, '2027-01-12', { date: '2027-01-18' }, 'single');
 
-    const plan = edit(returnedPlan, '2027-01-18', { title: 'Swim' }, 'future');
+    const plan = editInstance(returnedPlan, '2027-01-18', { title: 'Swim' }, 'future');
 
-    expect(summarize(plan)).toEqual(['11 Gym', '18 Swim']);
+    expect(summarizePlan(plan)).toEqual(['11 Gym', '18 Swim']);
   });
 
   it('keeps the status of a skipped instance', () => {
     const skippedPlan = setStatus(SERIES_PLAN, '2027-01-18', 'skipped');
 
-    const plan = edit(skippedPlan, '2027-01-13', { title: 'Swim' }, 'future');
+    const plan = editInstance(skippedPlan, '2027-01-13', { title: 'Swim' }, 'future');
 
     expect(getInstance(plan, '2027-01-18')).toMatchObject({ title: 'Swim', status: 'skipped' });
   });
 
   it('deletes edited instances too', () => {
-    const editedPlan = edit(SERIES_PLAN, '2027-01-20', { title: 'Swim' }, 'single');
+    const editedPlan = editInstance(SERIES_PLAN, '2027-01-20', { title: 'Swim' }, 'single');
 
-    expect(summarize(remove(editedPlan, '2027-01-13', 'future'))).toEqual(['11 Gym']);
+    expect(summarizePlan(remove(editedPlan, '2027-01-13', 'future'))).toEqual(['11 Gym']);
   });
 
   it('removes the series record when it is deleted from its first date', () => {

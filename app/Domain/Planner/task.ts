@@ -11,11 +11,6 @@ export const MAX_REMINDER_OFFSET_MINUTES = MINUTES_PER_DAY;
 /** The resolution of a drag on the timeline and of the duration stepper. */
 export const STEP_MINUTES = 5;
 
-/** A code point is one or two UTF-16 units, so most texts are decided without iteration. */
-function hasAtMostCodePoints(text: string, limit: number): boolean {
-  return text.length <= limit || (text.length <= 2 * limit && [...text].length <= limit);
-}
-
 function createMinuteSchema(min: number, max: number): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
@@ -26,23 +21,14 @@ export const taskDetailEntries = {
     v.string(),
     v.transform((title) => title.trim().replace(/\s+/g, ' ')),
     v.nonEmpty('Give the task a title'),
-    v.check(
-      (title) => hasAtMostCodePoints(title, MAX_TITLE_LENGTH),
-      `Use at most ${MAX_TITLE_LENGTH} characters`,
-    ),
+    v.maxCodePoints(MAX_TITLE_LENGTH, `Use at most ${MAX_TITLE_LENGTH} characters`),
   ),
   category: v.picklist(TASK_CATEGORIES),
   startMinute: createMinuteSchema(0, MINUTES_PER_DAY - 1),
   durationMinutes: createMinuteSchema(MIN_DURATION_MINUTES, MINUTES_PER_DAY),
   repeatWeekdays: v.array(v.picklist([0, 1, 2, 3, 4, 5, 6])),
   reminderOffsetMinutes: v.nullable(createMinuteSchema(0, MAX_REMINDER_OFFSET_MINUTES)),
-  notes: v.pipe(
-    v.string(),
-    v.check(
-      (notes) => hasAtMostCodePoints(notes, MAX_NOTES_LENGTH),
-      'Use at most 10,000 characters',
-    ),
-  ),
+  notes: v.pipe(v.string(), v.maxCodePoints(MAX_NOTES_LENGTH, 'Use at most 10,000 characters')),
   /** The profile whose targets are blocked while the task runs. FOCUS tasks only. */
   blockProfileId: v.nullable(v.string()),
 };

@@ -7,44 +7,44 @@ import { getMinuteAtOffset, getOffsetAtMinute, layOutTimeline } from './timeline
 
 const METRICS = { hourHeight: 72, rowHeight: 36, rowSpacing: 50 };
 
-const layOut = (...overrides) => layOutTimeline(overrides.map(buildTask), METRICS).blocks;
+const layOutBlocks = (...overrides) => layOutTimeline(overrides.map(buildTask), METRICS).blocks;
 
 describe('layOutTimeline', () => {
   it('draws 09:00-10:30 at 72 dp an hour', () => {
-    expect(layOut({ startMinute: 540, durationMinutes: 90 })).toMatchObject([
+    expect(layOutBlocks({ startMinute: 540, durationMinutes: 90 })).toMatchObject([
       { top: 648, height: 108, insetFraction: 0 },
     ]);
   });
 
   it('finds no overlap when one task ends as the next starts', () => {
-    const [, second] = layOut({ startMinute: 540 }, { startMinute: 600 });
+    const [, second] = layOutBlocks({ startMinute: 540 }, { startMinute: 600 });
 
     expect(second).toMatchObject({ isOverlapping: false, insetFraction: 0 });
   });
 
   it('insets and flags the later of two overlapping tasks', () => {
-    expect(layOut({ startMinute: 540 }, { startMinute: 570 })).toMatchObject([
+    expect(layOutBlocks({ startMinute: 540 }, { startMinute: 570 })).toMatchObject([
       { isOverlapping: false, insetFraction: 0 },
       { isOverlapping: true, insetFraction: 0.39 },
     ]);
   });
 
   it('does not flag an overlap with a skipped task', () => {
-    const [, second] = layOut({ startMinute: 540, status: 'skipped' }, { startMinute: 570 });
+    const [, second] = layOutBlocks({ startMinute: 540, status: 'skipped' }, { startMinute: 570 });
 
     expect(second.isOverlapping).toBe(false);
   });
 
   it('gives a 5-minute task a whole row', () => {
-    expect(layOut({ durationMinutes: 5 })).toMatchObject([{ height: 36 }]);
+    expect(layOutBlocks({ durationMinutes: 5 })).toMatchObject([{ height: 36 }]);
   });
 
   it('gives each of four simultaneous tasks a row', () => {
-    expect(layOut({}, {}, {}, {}).map((block) => block.top)).toEqual([792, 842, 892, 942]);
+    expect(layOutBlocks({}, {}, {}, {}).map((block) => block.top)).toEqual([792, 842, 892, 942]);
   });
 
   it('stretches a half-hour task that the next one follows at once', () => {
-    const [first] = layOut({ startMinute: 540, durationMinutes: 30 }, { startMinute: 570 });
+    const [first] = layOutBlocks({ startMinute: 540, durationMinutes: 30 }, { startMinute: 570 });
 
     expect(first.height).toBe(50);
   });

@@ -1,8 +1,8 @@
 import { createInstalledApp } from '@dev/Fakes/placeholderApps';
 import { buildRule } from '@test/factories/blocker';
 import { getLaunchedLabels } from '@test/factories/launcher';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const renderAppList = (options = {}) => renderApp({ route: ['AppList'], ...options });

@@ -1,8 +1,8 @@
 import { createInstalledApp } from '@dev/Fakes/placeholderApps';
 import { EIGHT_APP_LABELS, getPinLabels, pinApps } from '@test/factories/launcher';
-import { chooseAppAction, openAppMenu } from '@test/launcherInteractions';
+import { pressByRole } from '@test/interactions/controls';
+import { chooseAppAction, openAppMenu } from '@test/interactions/launcher';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 

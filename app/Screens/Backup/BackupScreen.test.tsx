@@ -1,10 +1,10 @@
-import { confirmPhrase } from '@test/confirmPhrase';
 import { buildBackupDocument, buildBackupText } from '@test/factories/backup';
 import { buildSessionOptions } from '@test/factories/blocker';
 import { buildTask } from '@test/factories/task';
-import { pressButton, renderPlan } from '@test/plannerActions';
+import { pressButton, pressByRole } from '@test/interactions/controls';
+import { renderPlan } from '@test/interactions/planner';
+import { confirmPhrase } from '@test/interactions/strictMode';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 const renderBackup = () =>

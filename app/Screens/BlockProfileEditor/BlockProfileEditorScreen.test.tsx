@@ -1,6 +1,6 @@
 import { buildProfile, buildRule } from '@test/factories/blocker';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 function renderEditor(params, { strictMode = false } = {}) {

@@ -1,8 +1,8 @@
 import { CONFIRMATION_PHRASE } from '@Domain/Blocker/confirmationPhrase';
-import { confirmPhrase } from '@test/confirmPhrase';
 import { buildRule, buildScheduleRule, buildSessionOptions } from '@test/factories/blocker';
+import { pressByRole } from '@test/interactions/controls';
+import { confirmPhrase } from '@test/interactions/strictMode';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 function renderBlocker({ rules = [buildRule()], strictMode = false, ...options } = {}) {

@@ -1,7 +1,7 @@
 import { buildProfile, buildRule, buildSessionOptions } from '@test/factories/blocker';
 import { buildTask, storeTasks } from '@test/factories/task';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const renderFocus = (options = {}) => renderApp({ route: ['Focus'], ...options });

@@ -8,6 +8,7 @@ import { SettingsButton } from '@Components/SettingsButton';
 import { SocialButton } from '@Components/Social/SocialButton';
 import { TabHeader } from '@Components/TabHeader';
 import { useToastOffset } from '@Components/Toast/useToastOffset';
+import { clamp } from '@Domain/Common/clamp';
 import { useFocusMinutesOnDate } from '@Hooks/Focus/useFocusHistory';
 import { useFocusPhase } from '@Hooks/Focus/useFocusPhase';
 import { useStartSession } from '@Hooks/Focus/useStartSession';
@@ -36,7 +37,7 @@ export function FocusScreen(): ReactElement {
   const focusMinutes = useFocusMinutesOnDate(useToday());
   const { height } = useWindowDimensions();
   const isCompact = height < MIN_FOOTER_WINDOW_HEIGHT;
-  const ringSize = Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, height * RING_HEIGHT_RATIO));
+  const ringSize = clamp(height * RING_HEIGHT_RATIO, MIN_RING_SIZE, MAX_RING_SIZE);
 
   useToastOffset(isCompact ? 0 : FOOTER_HEIGHT);
 

@@ -1,9 +1,9 @@
 import * as textModule from '@Components/Text';
-import { confirmPhrase } from '@test/confirmPhrase';
 import { buildSessionOptions } from '@test/factories/blocker';
 import { buildTask, storeTasks } from '@test/factories/task';
+import { pressByRole } from '@test/interactions/controls';
+import { confirmPhrase } from '@test/interactions/strictMode';
 import { renderApp } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 function renderSession({ strictMode = false, ...options } = {}) {

@@ -1,7 +1,7 @@
 import { createServerWithUsers } from '@test/factories/social';
+import { pressByRole, submitField } from '@test/interactions/controls';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
-import { renderSignedIn, submitField } from '@test/renderSignedIn';
+import { renderSignedIn } from '@test/renderSignedIn';
 import { screen } from '@testing-library/react-native';
 
 async function renderGroupsTab(listMembers) {

@@ -1,8 +1,8 @@
 import { createInstalledApp } from '@dev/Fakes/placeholderApps';
 import { EIGHT_APP_LABELS, getPinLabels, pinApps } from '@test/factories/launcher';
-import { getDimLayer, openHomeSettings, setSlider } from '@test/launcherInteractions';
+import { pressByRole, setSlider } from '@test/interactions/controls';
+import { getDimLayer, openHomeSettings } from '@test/interactions/launcher';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 

@@ -1,9 +1,9 @@
-import { confirmPhrase } from '@test/confirmPhrase';
 import { getLaunchedLabels, pinApps } from '@test/factories/launcher';
 import { buildTask, storeTasks } from '@test/factories/task';
-import { chooseAppAction, setSlider } from '@test/launcherInteractions';
+import { pressByRole, setSlider } from '@test/interactions/controls';
+import { chooseAppAction } from '@test/interactions/launcher';
+import { confirmPhrase } from '@test/interactions/strictMode';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 

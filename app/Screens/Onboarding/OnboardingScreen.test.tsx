@@ -1,5 +1,5 @@
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 import { STEP_NAMES, type StepName } from './Hooks/useOnboardingProgress';

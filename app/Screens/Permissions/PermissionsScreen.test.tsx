@@ -1,6 +1,6 @@
-import { confirmPhrase } from '@test/confirmPhrase';
+import { pressByRole } from '@test/interactions/controls';
+import { confirmPhrase } from '@test/interactions/strictMode';
 import { renderApp, type RenderAppOptions, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 const renderPermissions = (options: RenderAppOptions = {}) =>

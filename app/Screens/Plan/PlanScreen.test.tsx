@@ -1,7 +1,7 @@
 import { buildTask, buildTaskInput } from '@test/factories/task';
-import { pressButton, renderPlan } from '@test/plannerActions';
+import { pressButton, pressByRole } from '@test/interactions/controls';
+import { renderPlan } from '@test/interactions/planner';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';

@@ -1,9 +1,9 @@
 import { updateTask } from '@Domain/Planner/taskChanges';
-import { confirmPhrase } from '@test/confirmPhrase';
 import { buildTask } from '@test/factories/task';
-import { pressButton, renderPlan } from '@test/plannerActions';
+import { pressButton, pressByRole } from '@test/interactions/controls';
+import { renderPlan } from '@test/interactions/planner';
+import { confirmPhrase } from '@test/interactions/strictMode';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';

@@ -1,5 +1,6 @@
+import { pressByRole } from '@test/interactions/controls';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole, renderShell } from '@test/renderScreen';
+import { renderShell } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 function CrashingScreen(): never {

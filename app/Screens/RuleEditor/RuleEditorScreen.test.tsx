@@ -1,7 +1,7 @@
-import { confirmPhrase } from '@test/confirmPhrase';
 import { buildRule, VIDEO_APP } from '@test/factories/blocker';
+import { pressByRole } from '@test/interactions/controls';
+import { confirmPhrase } from '@test/interactions/strictMode';
 import { renderApp } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const LIMIT_RULE = buildRule({ dailyLimitMinutes: 30 });

@@ -1,8 +1,7 @@
 import { addFocusMinutes, createServerWithUsers } from '@test/factories/social';
 import { HttpError } from '@test/FakeServer/ServerState';
+import { pressByRole, submitField } from '@test/interactions/controls';
 import { renderApp } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
-import { submitField } from '@test/renderSignedIn';
 import { screen } from '@testing-library/react-native';
 
 async function renderSignIn(userOverrides = {}) {

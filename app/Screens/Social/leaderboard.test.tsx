@@ -5,8 +5,8 @@ import {
   WEEK_START,
 } from '@test/factories/social';
 import { HttpError } from '@test/FakeServer/ServerState';
+import { pressByRole } from '@test/interactions/controls';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { renderSignedIn } from '@test/renderSignedIn';
 import { screen } from '@testing-library/react-native';
 

@@ -1,7 +1,7 @@
 import { buildSharedTask, createServerWithUsers, queuePlan } from '@test/factories/social';
+import { pressByRole, submitField } from '@test/interactions/controls';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
-import { renderSignedIn, submitField } from '@test/renderSignedIn';
+import { renderSignedIn } from '@test/renderSignedIn';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function renderPartners(setup, options = {}) {
@@ -28,7 +28,7 @@ function createReceivedPlanSetup(date = '2027-01-13') {
 }
 
 describe('inviting a partner', () => {
-  async function invite(setup, code) {
+  async function invitePartner(setup, code) {
     await renderPartners(setup);
     await pressByRole('button', /^Add a partner/);
     await submitField('Their partner code', code, 'Send invitation');
@@ -37,13 +37,13 @@ describe('inviting a partner', () => {
   it('stays pending until it is accepted', async () => {
     const setup = createServerWithUsers();
 
-    await invite(setup, setup.noor.partnerCode.toLowerCase());
+    await invitePartner(setup, setup.noor.partnerCode.toLowerCase());
 
     expect(screen.getByText('Waiting for them to accept')).toBeOnTheScreen();
   });
 
   it('refuses the user’s own code', async () => {
-    await invite(createServerWithUsers(), 'SM2345');
+    await invitePartner(createServerWithUsers(), 'SM2345');
 
     expect(screen.getByText('That’s your own code. Enter your partner’s.')).toBeOnTheScreen();
   });

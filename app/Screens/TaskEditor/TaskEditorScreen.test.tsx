@@ -1,7 +1,7 @@
 import { buildTask, buildTaskInput } from '@test/factories/task';
-import { enterTitle, pickStart, pressButton, renderPlan } from '@test/plannerActions';
+import { pressButton, pressByRole } from '@test/interactions/controls';
+import { enterTitle, pickStart, renderPlan } from '@test/interactions/planner';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const openNewTask = (options = {}) => renderPlan([], { route: ['TaskEditor'], ...options });

@@ -1,6 +1,6 @@
 import { buildTask } from '@test/factories/task';
-import { enterTitle, pressButton, renderPlan } from '@test/plannerActions';
-import { pressByRole } from '@test/renderScreen';
+import { pressButton, pressByRole } from '@test/interactions/controls';
+import { enterTitle, renderPlan } from '@test/interactions/planner';
 import { screen } from '@testing-library/react-native';
 
 const TUESDAY = '2027-01-12';

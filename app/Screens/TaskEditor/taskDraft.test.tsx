@@ -1,5 +1,6 @@
 import { buildTask } from '@test/factories/task';
-import { enterTitle, pressButton, renderPlan } from '@test/plannerActions';
+import { pressButton } from '@test/interactions/controls';
+import { enterTitle, renderPlan } from '@test/interactions/planner';
 import { screen } from '@testing-library/react-native';
 
 const EDIT_ROUTE = ['TaskEditor', { taskId: 'Design review', date: '2027-01-12' }];

@@ -1,8 +1,7 @@
 import { buildSessionOptions } from '@test/factories/blocker';
 import { addForecastWidget } from '@test/factories/launcher';
-import { runAccessibilityAction } from '@test/launcherInteractions';
+import { pressByRole, runAccessibilityAction } from '@test/interactions/controls';
 import { renderApp, runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 

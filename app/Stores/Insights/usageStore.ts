@@ -1,4 +1,4 @@
-import { groupBy } from '@Domain/Insights/collections';
+import { groupBy } from '@Domain/Common/collections';
 import {
   type AppInterval,
   buildDistractions,

@@ -7,7 +7,7 @@ import { buildTask, buildTaskInput, storeTasks } from '@test/factories/task';
 
 const RANGE = { startDate: '2026-12-28', endDate: '2027-01-24' };
 
-const summarize = (tasks) =>
+const summarizeTasks = (tasks) =>
   tasks.getTasksInRange(RANGE).map((task) => `${task.date} ${task.title} ${task.status}`);
 
 /** Two unfinished past tasks, one task today, and a Wednesday series with one instance done. */
@@ -43,10 +43,10 @@ const OPERATIONS = {
 
 describe.each(Object.entries(OPERATIONS))('%s', (_, operate) => {
   const reference = createFixture();
-  const tasksBefore = summarize(reference.tasks);
+  const tasksBefore = summarizeTasks(reference.tasks);
   reference.device.storage.resetCounters();
   operate(reference.tasks);
-  const tasksAfter = summarize(reference.tasks);
+  const tasksAfter = summarizeTasks(reference.tasks);
   const laterWriteNumbers = Array.from(
     { length: reference.device.storage.writeCount - 1 },
     (_item, index) => index + 2,
@@ -57,7 +57,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operate) => {
     device.storage.failFromWrite(1);
 
     expect(() => operate(tasks)).toThrow('Simulated write failure');
-    expect(summarize(tasks)).toEqual(tasksBefore);
+    expect(summarizeTasks(tasks)).toEqual(tasksBefore);
   });
 
   it.each(laterWriteNumbers)('is complete after a kill at write %i', (writeNumber) => {
@@ -68,7 +68,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operate) => {
     operate(tasks);
 
     device.storage.stopFailing();
-    expect(summarize(createAppStores(device).tasks)).toEqual(tasksAfter);
+    expect(summarizeTasks(createAppStores(device).tasks)).toEqual(tasksAfter);
   });
 
   it('survives the next change after a kill at its second write', () => {
@@ -80,7 +80,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operate) => {
 
     createAppStores(device).tasks.add(buildTaskInput({ date: '2027-03-01' }));
 
-    expect(summarize(createAppStores(device).tasks)).toEqual(tasksAfter);
+    expect(summarizeTasks(createAppStores(device).tasks)).toEqual(tasksAfter);
   });
 });
 

@@ -8,7 +8,7 @@ import {
   openApp,
   returnHome,
   visitApp,
-} from '@test/usageActions';
+} from '@test/interactions/usage';
 
 const VIDEO_LIMIT = buildRule({ dailyLimitMinutes: 120 });
 const CHAT_BLOCK = buildRule({

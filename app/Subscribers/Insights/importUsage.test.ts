@@ -1,7 +1,7 @@
 import { createTestRuntime, flushPromises } from '@test/createTestRuntime';
 import { toPickedDocument } from '@test/factories/backup';
 import { arrangeVisits, buildInterval, minutes } from '@test/factories/usage';
-import { getScreenMinutes, openApp, returnHome, visitApp } from '@test/usageActions';
+import { getScreenMinutes, openApp, returnHome, visitApp } from '@test/interactions/usage';
 import fc from 'fast-check';
 
 const startWithVisits = (visits = [], options = {}) =>

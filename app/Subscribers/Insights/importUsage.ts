@@ -1,3 +1,4 @@
+import { clamp } from '@Domain/Common/clamp';
 import {
   compactRestrictionChanges,
   listRestrictedIntervals,
@@ -40,7 +41,7 @@ export async function importUsage({ services, stores }: AppRuntime): Promise<voi
   const importedUntil = usage.getImportedUntil();
   // The length of the range is monotonic time, so a change of the clock does not repeat a range.
   const rangeMs = importedUntil === null ? Infinity : getMsBetween(importedUntil, now);
-  const startMs = now.epochMs - Math.min(Math.max(rangeMs, 0), MAX_IMPORT_RANGE_MS);
+  const startMs = now.epochMs - clamp(rangeMs, 0, MAX_IMPORT_RANGE_MS);
 
   const { intervals, earliestEventMs } = await services.usageStats.queryUsage(startMs, now.epochMs);
 

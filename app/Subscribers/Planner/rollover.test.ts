@@ -5,7 +5,7 @@ import { buildTask, buildTaskInput, storeTasks } from '@test/factories/task';
 const startWithTasks = (tasks, options = {}) =>
   createTestRuntime({ ...options, arrange: ({ stores }) => storeTasks(stores, tasks) });
 
-const summarize = (app) =>
+const summarizeTasks = (app) =>
   app.stores.tasks
     .getTasksInRange({ startDate: '2027-01-01', endDate: '2028-01-31' })
     .map((task) => `${task.date} ${task.title} ${task.status}`);
@@ -26,7 +26,7 @@ describe('rollover', () => {
 
       await app.advanceTime({ minutes: 1 });
 
-      expect(summarize(app)).toEqual(['2027-01-12 A skipped', '2027-01-13 A planned']);
+      expect(summarizeTasks(app)).toEqual(['2027-01-12 A skipped', '2027-01-13 A planned']);
     },
   );
 
@@ -54,7 +54,7 @@ describe('rollover', () => {
     await setWallClock(app, '2027-01-12T12:00');
     await setWallClock(app, '2027-01-13T12:00');
 
-    expect(summarize(app)).toEqual(['2027-01-12 A skipped', '2027-01-13 A planned']);
+    expect(summarizeTasks(app)).toEqual(['2027-01-12 A skipped', '2027-01-13 A planned']);
   });
 
   it('plans the originals again after the clock was a year ahead for two days', async () => {
@@ -67,7 +67,7 @@ describe('rollover', () => {
 
     await setWallClock(app, '2027-01-12T12:00');
 
-    expect(summarize(app)).toEqual(['2027-01-12 A planned', '2027-06-01 B planned']);
+    expect(summarizeTasks(app)).toEqual(['2027-01-12 A planned', '2027-06-01 B planned']);
   });
 
   it('reminds of an edited instance again after the clock was a year ahead', async () => {
@@ -87,7 +87,7 @@ describe('rollover', () => {
 
     await app.advanceTime({ minutes: 5 });
 
-    expect(summarize(app)).toEqual(['2027-01-05 A planned']);
+    expect(summarizeTasks(app)).toEqual(['2027-01-05 A planned']);
   });
 
   it.each([
@@ -99,7 +99,7 @@ describe('rollover', () => {
     await trigger(app.device);
     await flushPromises();
 
-    expect(summarize(app)).toEqual(['2027-01-05 A skipped', '2027-01-12 A planned']);
+    expect(summarizeTasks(app)).toEqual(['2027-01-05 A skipped', '2027-01-12 A planned']);
   });
 
   it('runs after a restore of an older backup', async () => {
@@ -109,7 +109,7 @@ describe('rollover', () => {
     app.stores.database.replaceSnapshot(oldApp.stores.database.readSnapshot());
     await flushPromises();
 
-    expect(summarize(app)).toEqual(['2027-01-12 A skipped', '2027-02-01 A planned']);
+    expect(summarizeTasks(app)).toEqual(['2027-01-12 A skipped', '2027-02-01 A planned']);
   });
 
   it('does not follow a clock that is set ahead in Strict Mode', async () => {
@@ -118,6 +118,6 @@ describe('rollover', () => {
 
     await setWallClock(app, '2027-01-13T12:00');
 
-    expect(summarize(app)).toEqual(['2027-01-12 A planned']);
+    expect(summarizeTasks(app)).toEqual(['2027-01-12 A planned']);
   });
 });

@@ -2,6 +2,7 @@ import { Text } from '@Components/Text';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
+import { clamp } from '@Domain/Common/clamp';
 import { type AlphabetEntry, sampleAlphabetIndex } from '@Domain/Launcher/alphabetIndex';
 import { type ReactElement, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
@@ -39,7 +40,7 @@ export function AlphabetIndex({ entries, maxHeight, onSelect }: AlphabetIndexPro
   }
 
   function getIndexAt(offsetY: number): number {
-    return Math.max(0, Math.min(visibleEntries.length - 1, Math.floor(offsetY / entryHeight)));
+    return clamp(Math.floor(offsetY / entryHeight), 0, visibleEntries.length - 1);
   }
 
   // On Android `locationY` is relative to the view under the finger, so a drag uses `pageY`.

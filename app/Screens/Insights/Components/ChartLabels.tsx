@@ -1,6 +1,7 @@
 import { Text } from '@Components/Text';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
+import { clamp } from '@Domain/Common/clamp';
 import { type ChartFrame, getColumnX } from '@Domain/Insights/chartGeometry';
 import { formatDurationMs } from '@Utils/formatDuration';
 import { type ReactElement, useState } from 'react';
@@ -73,7 +74,7 @@ interface ChartTooltipProps {
 export function ChartTooltip({ value, centerX, chartWidth }: ChartTooltipProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const translateX = Math.max(0, Math.min(centerX - width / 2, chartWidth - width));
+  const translateX = clamp(centerX - width / 2, 0, chartWidth - width);
 
   return (
     <View

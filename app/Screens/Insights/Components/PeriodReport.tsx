@@ -3,7 +3,7 @@ import { FigureCard, FigureRow } from '@Components/Insights/FigureCard';
 import { StoppedOpens } from '@Components/Insights/StoppedOpens';
 import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
-import { sumBy } from '@Domain/Insights/collections';
+import { sumBy } from '@Domain/Common/collections';
 import type { PeriodUsage } from '@Domain/Insights/periodUsage';
 import type { DateRange } from '@Domain/Time/types';
 import { MS_PER_MINUTE } from '@Domain/Time/units';

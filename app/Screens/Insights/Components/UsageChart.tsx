@@ -1,3 +1,4 @@
+import { clamp } from '@Domain/Common/clamp';
 import { getColumnIndex, getColumnX, layOutChart } from '@Domain/Insights/chartGeometry';
 import { type ReactElement, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
@@ -54,7 +55,7 @@ export function UsageChart({ label, series }: UsageChartProps): ReactElement {
 
   function adjustSelection({ nativeEvent }: AccessibilityActionEvent): void {
     const index = (selectedIndex ?? -1) + (nativeEvent.actionName === 'increment' ? 1 : -1);
-    setSelectedIndex(Math.min(series.length - 1, Math.max(0, index)));
+    setSelectedIndex(clamp(index, 0, series.length - 1));
   }
 
   return (

@@ -4,6 +4,7 @@ import { Text } from '@Components/Text';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { CategoryTime } from '@Domain/Calendar/plannedTime';
+import { sumBy } from '@Domain/Common/collections';
 import { CATEGORY_LABELS } from '@Domain/Planner/category';
 import { formatMinutes } from '@Utils/formatDuration';
 import type { ReactElement } from 'react';
@@ -17,7 +18,7 @@ export function PlannedTimeCard({
   categoryTimes: CategoryTime[];
 }): ReactElement {
   const { categoryColors } = useTheme();
-  const totalMinutes = categoryTimes.reduce((total, { minutes }) => total + minutes, 0);
+  const totalMinutes = sumBy(categoryTimes, ({ minutes }) => minutes);
 
   if (totalMinutes === 0) {
     return (

@@ -1,8 +1,8 @@
 import { buildSessionOptions } from '@test/factories/blocker';
 import { buildTask } from '@test/factories/task';
-import { pressButton, renderPlan } from '@test/plannerActions';
+import { pressButton, pressByRole } from '@test/interactions/controls';
+import { renderPlan } from '@test/interactions/planner';
 import { runAndSettle } from '@test/renderApp';
-import { pressByRole } from '@test/renderScreen';
 import { screen } from '@testing-library/react-native';
 
 const THURSDAY_TASK = buildTask({ date: '2027-01-14' });

@@ -1,6 +1,6 @@
 import { buildTask } from '@test/factories/task';
-import { pressButton, renderPlan } from '@test/plannerActions';
-import { pressByRole } from '@test/renderScreen';
+import { pressButton, pressByRole } from '@test/interactions/controls';
+import { renderPlan } from '@test/interactions/planner';
 import { screen } from '@testing-library/react-native';
 
 const WALK = buildTask({ title: 'Walk', category: 'GENERAL', startMinute: 480, notes: 'private' });

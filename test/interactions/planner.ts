@@ -1,8 +1,7 @@
+import { storeTasks } from '@test/factories/task';
+import { pressButton } from '@test/interactions/controls';
+import { renderApp, runAndSettle } from '@test/renderApp';
 import { screen, userEvent } from '@testing-library/react-native';
-
-import { storeTasks } from './factories/task';
-import { renderApp, runAndSettle } from './renderApp';
-import { pressByRole } from './renderScreen';
 
 export function renderPlan(tasks = [], options = {}) {
   return renderApp({
@@ -11,8 +10,6 @@ export function renderPlan(tasks = [], options = {}) {
     ...options,
   });
 }
-
-export const pressButton = (name) => pressByRole('button', name);
 
 export async function enterTitle(title: string): Promise<void> {
   await userEvent.paste(screen.getByLabelText('Title'), title);

@@ -1,7 +1,6 @@
 import { CONFIRMATION_PHRASE } from '@Domain/Blocker/confirmationPhrase';
+import { pressByRole } from '@test/interactions/controls';
 import { screen, userEvent } from '@testing-library/react-native';
-
-import { pressByRole } from './renderScreen';
 
 /** Answers the open Strict Mode dialog. */
 export async function confirmPhrase(): Promise<void> {

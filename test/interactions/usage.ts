@@ -1,8 +1,7 @@
 import { getCoveredMs } from '@Domain/Insights/timeRange';
 import { getScreenTimeMs } from '@Domain/Insights/usageDay';
 import { MS_PER_MINUTE } from '@Domain/Time/units';
-
-import { type createTestRuntime, flushPromises } from './createTestRuntime';
+import { type createTestRuntime, flushPromises } from '@test/createTestRuntime';
 
 type TestRuntime = Awaited<ReturnType<typeof createTestRuntime>>;
 

@@ -1,15 +1,10 @@
+import { pressByRole } from '@test/interactions/controls';
+import { runAndSettle } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { runAndSettle } from './renderApp';
-import { pressByRole } from './renderScreen';
-
 export function openHomeSettings(): Promise<void> {
   return runAndSettle(() => fireGestureHandler(getByGestureTestId('homeLongPress')));
-}
-
-export function setSlider(label: string, value: number): Promise<void> {
-  return runAndSettle(() => fireEvent(screen.getByLabelText(label), 'valueChange', value));
 }
 
 export function getDimLayer() {
@@ -23,10 +18,4 @@ export function openAppMenu(rowName: string): Promise<void> {
 export async function chooseAppAction(rowName: string, actionName: string): Promise<void> {
   await openAppMenu(rowName);
   await pressByRole('button', actionName);
-}
-
-export function runAccessibilityAction(label: string | RegExp, actionName: string): Promise<void> {
-  return runAndSettle(() => {
-    fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
-  });
 }
