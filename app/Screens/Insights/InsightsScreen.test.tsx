@@ -1,4 +1,4 @@
-import { buildRule } from '@test/factories/blocker';
+import { buildRule, buildSessionOptions } from '@test/factories/blocker';
 import { arrangeVisits } from '@test/factories/usage';
 import { pressByRole } from '@test/interactions/controls';
 import { renderApp, runAndSettle } from '@test/renderApp';
@@ -87,6 +87,18 @@ describe('periods', () => {
     await pressByRole('button', 'Previous month');
 
     expect(screen.getByText('No data for this month')).toBeVisible();
+  });
+
+  it('shows the focus time of a period without screen time', async () => {
+    const app = await renderInsights({
+      arrangeDevice: undefined,
+      arrange: ({ stores }) =>
+        stores.focus.startSession(buildSessionOptions({ plannedMinutes: 25 })),
+    });
+
+    await app.advanceTime({ minutes: 25 });
+
+    expect(screen.getByLabelText('Focus: 25m, in focus sessions')).toBeVisible();
   });
 
   it('shows the new day after midnight', async () => {

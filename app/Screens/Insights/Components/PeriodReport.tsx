@@ -5,7 +5,6 @@ import { useStores } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { sumBy } from '@Domain/Common/collections';
 import type { PeriodUsage } from '@Domain/Insights/periodUsage';
-import type { DateRange } from '@Domain/Time/types';
 import { MS_PER_MINUTE } from '@Domain/Time/units';
 import { useFocusMinutesByDate } from '@Hooks/Focus/useFocusHistory';
 import { formatUsageMs } from '@Utils/describeUsage';
@@ -19,15 +18,13 @@ import { ScreenTimeCard } from './ScreenTimeCard';
 import { TopApps } from './TopApps';
 
 function FocusAndDistraction({
-  range,
+  focusMs,
   usage: { screenTimeMs, distractionMs },
 }: {
-  range: DateRange;
+  focusMs: number;
   usage: PeriodUsage;
 }): ReactElement {
   const { categoryColors } = useTheme();
-  const focusMinutes = [...useFocusMinutesByDate(range).values()];
-  const focusMs = sumBy(focusMinutes, (minuteCount) => minuteCount * MS_PER_MINUTE);
   const distractionShare = screenTimeMs === 0 ? 0 : distractionMs / screenTimeMs;
 
   return (
@@ -56,6 +53,8 @@ export function PeriodReport({ period }: { period: InsightsPeriod }): ReactEleme
   const { usageImport } = useStores();
   const status = useStore(usageImport, (state) => state.status);
   const usage = usePeriodUsage(period);
+  const focusMinutes = [...useFocusMinutesByDate(period.range).values()];
+  const focusMs = sumBy(focusMinutes, (minuteCount) => minuteCount * MS_PER_MINUTE);
   const retryAction = { label: 'Try again', onPress: usageImport.requestImport };
 
   return (
@@ -72,9 +71,14 @@ export function PeriodReport({ period }: { period: InsightsPeriod }): ReactEleme
             />
           )}
           <ScreenTimeCard period={period} usage={usage} />
-          <FocusAndDistraction range={period.range} usage={usage} />
+          <FocusAndDistraction focusMs={focusMs} usage={usage} />
           <TopApps apps={usage.apps} />
         </>
+      )}
+      {usage === null && focusMs > 0 && (
+        <FigureRow>
+          <FigureCard title="Focus" figure={formatUsageMs(focusMs)} caption="in focus sessions" />
+        </FigureRow>
       )}
       <StoppedOpens title="Opens stopped" {...period.range} />
     </>
