@@ -1,4 +1,5 @@
 import { expect, test } from './support/test';
+import { typePhrase } from './support/typePhrase';
 
 test('a new limit blocks the app once it is used up', async ({ phone, page }) => {
   await phone.open({ route: ['Blocker'] });
@@ -28,7 +29,7 @@ test('Strict Mode turns a rule off only for a typed phrase', async ({ phone, pag
   await page.getByLabel('Confirmation phrase').fill(phrase);
   await expect(page.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 
-  await page.getByLabel('Confirmation phrase').pressSequentially(phrase);
+  await typePhrase(page, phrase);
   await page.getByRole('button', { name: 'Confirm' }).click();
   await expect(page.getByRole('switch', { name: 'Feed rule' })).not.toBeChecked();
 });

@@ -1,6 +1,7 @@
 import { CONFIRMATION_PHRASE } from '../app/Domain/Blocker/confirmationPhrase';
 import { pickBackupFile } from './support/pickBackupFile';
 import { expect, test } from './support/test';
+import { typePhrase } from './support/typePhrase';
 
 /** Sunday morning, on a phone with a 12-hour clock whose weeks start on Sunday. */
 const FRESH_INSTALL = {
@@ -99,7 +100,7 @@ test('a first week, from a fresh install to a restored backup', async ({ phone, 
     await getButton(/^Focusing/).click();
     await expect(getControl('heading', 'Write proposal')).toBeVisible();
     await getButton('Stop').click();
-    await page.getByLabel('Confirmation phrase').pressSequentially(CONFIRMATION_PHRASE);
+    await typePhrase(page, CONFIRMATION_PHRASE);
     await getButton('Confirm').click();
     await phone.pressHome();
   });

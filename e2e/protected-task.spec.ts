@@ -1,6 +1,7 @@
 import { CONFIRMATION_PHRASE } from '../app/Domain/Blocker/confirmationPhrase';
 import { buildRule } from '../test/factories/blocker';
 import { expect, test } from './support/test';
+import { typePhrase } from './support/typePhrase';
 
 const getBlockScreen = (page) => page.getByRole('region', { name: 'Block screen' });
 
@@ -41,7 +42,7 @@ test('needs the phrase to be completed early in Strict Mode', async ({ phone, pa
   await phone.advanceTime({ minutes: 60 });
 
   await page.getByRole('checkbox', { name: 'Done: Write chapter 4' }).click();
-  await page.getByLabel('Confirmation phrase').pressSequentially(CONFIRMATION_PHRASE);
+  await typePhrase(page, CONFIRMATION_PHRASE);
   await page.getByRole('button', { name: 'Confirm' }).click();
   await phone.openApp('Video');
 

@@ -38,6 +38,15 @@ it.each([
   expect(onResult).toHaveBeenCalledWith(false);
 });
 
+it('cancels a second request while a dialog is open', async () => {
+  const confirmTwice = (dialog) => Promise.all([confirmDelete(dialog), confirmDelete(dialog)]);
+  const { onResult } = await openDialog(confirmTwice);
+
+  await pressByRole('button', 'Delete');
+
+  expect(onResult).toHaveBeenCalledWith([true, false]);
+});
+
 it('closes after an answer', async () => {
   await openDialog(confirmDelete);
 

@@ -1,4 +1,5 @@
 import { captureScene } from '../support/captureScene';
+import { typePhrase } from '../support/typePhrase';
 
 const LONG_TITLE =
   'Rewrite the methods chapter and answer every comment from the second reviewer now';
@@ -59,7 +60,7 @@ captureScene('session-strict-stop', {}, async ({ phone, page }) => {
   await phone.evaluate(({ stores }) => stores.blocker.setStrictMode(true));
   await openSession(phone);
   await pressButton(page, /^Stop$/);
-  await page.getByLabel('Confirmation phrase').pressSequentially('I am choosing');
+  await typePhrase(page, 'I am choosing');
 });
 
 captureScene('session-complete', {}, async ({ phone }) => {

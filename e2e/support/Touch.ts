@@ -20,7 +20,8 @@ async function getPoint(target: Locator | Point): Promise<Point> {
   if ('x' in target) {
     return target;
   }
-  await target.scrollIntoViewIfNeeded();
+  // A trial click waits until the target is stable and no closing sheet covers it.
+  await target.click({ trial: true });
   const box = await target.boundingBox();
   if (box === null) {
     throw new Error(`${target} has no bounding box`);

@@ -15,12 +15,12 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   return (
     <>
       <DialogProvider>
-        {(dialogs) => (
+        {(dialog) => (
           <Portal.Host>
             <View aria-hidden={hasModalOverlay} collapsable={false} style={styles.content}>
               {children}
             </View>
-            {dialogs}
+            {dialog}
           </Portal.Host>
         )}
       </DialogProvider>
