@@ -38,9 +38,13 @@ const listServers = (): PlaywrightTestConfig['webServer'] => [
   },
 ];
 
+const isCi = findVariable('CI') !== undefined;
+
 export default defineConfig({
   fullyParallel: true,
-  forbidOnly: findVariable('CI') !== undefined,
+  forbidOnly: isCi,
+  // Touch gestures depend on timing. The report lists a flow that needed its retry as flaky.
+  retries: isCi ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -25,25 +25,26 @@ interface DialogProviderProps {
 
 export function DialogProvider({ children }: DialogProviderProps): ReactElement {
   const [dialog, setDialog] = useState<ReactElement | null>(null);
-  const isOpen = useRef(false);
+  // The second press of a double tap can arrive before the next render, so state cannot guard it.
+  const openKey = useRef<number | null>(null);
   const nextKey = useRef(0);
 
   const present = useCallback<PresentDialog>((render) => {
-    // The second press of a double tap can arrive before the first dialog covers the screen.
-    if (isOpen.current) {
+    if (openKey.current !== null) {
       return Promise.resolve(null);
     }
-    isOpen.current = true;
+    const key = nextKey.current++;
+    openKey.current = key;
+
     return new Promise((resolve) => {
-      setDialog(
-        <Fragment key={nextKey.current++}>
-          {render((result) => {
-            isOpen.current = false;
-            setDialog(null);
-            resolve(result);
-          })}
-        </Fragment>,
-      );
+      const content = render((result) => {
+        if (openKey.current === key) {
+          openKey.current = null;
+          setDialog(null);
+          resolve(result);
+        }
+      });
+      setDialog(<Fragment key={key}>{content}</Fragment>);
     });
   }, []);
 
