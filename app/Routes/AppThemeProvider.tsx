@@ -4,24 +4,19 @@ import { useStores } from '@Contexts/RuntimeContext';
 import { ThemeScope } from '@Contexts/ThemeContext';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  PaperProvider,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+// Paper's Babel plugin has no subpath for `MD3DarkTheme`, so importing it bundles all of Paper.
 function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accentText,
       onPrimary: colors.background,
       background: colors.background,
@@ -29,6 +24,8 @@ function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
       surfaceVariant: colors.surface,
       onSurface: colors.text,
       onSurfaceVariant: colors.textSecondary,
+      surfaceDisabled: colors.surface,
+      onSurfaceDisabled: colors.textSecondary,
       outline: colors.border,
       error: colors.danger,
       backdrop: colors.backdrop,

@@ -10,6 +10,7 @@ const EXPORT_TIMEOUT_MS = 600_000;
 const outputDirectory = path.join(PROJECT_DIRECTORY, 'dist/export-test');
 
 let bundlePath;
+let sources;
 let projectSources;
 
 beforeAll(() => {
@@ -23,7 +24,7 @@ beforeAll(() => {
   ]);
   const metadata = JSON.parse(readText(outputDirectory, 'metadata.json'));
   bundlePath = path.join(outputDirectory, metadata.fileMetadata.android.bundle);
-  const { sources } = JSON.parse(readText(`${bundlePath}.map`));
+  sources = JSON.parse(readText(`${bundlePath}.map`)).sources;
   projectSources = sources.filter((source) => !source.includes('node_modules/'));
 }, EXPORT_TIMEOUT_MS);
 
@@ -37,6 +38,12 @@ test('bundles no fake, sample data or test code', () => {
   expect(projectSources.filter((source) => /^\/(dev|test|e2e|bench)\/|fake/i.test(source))).toEqual(
     [],
   );
+});
+
+test('bundles only the used parts of react-native-paper', () => {
+  expect(
+    sources.filter((source) => source.includes('react-native-paper/lib/module/index')),
+  ).toEqual([]);
 });
 
 test('compiles to at most 6.5 MB of Hermes bytecode', () => {
