@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY } from '@Domain/Time/units';
 
 import { listCandidateDates } from './dateIndex';
 import { listTasksOnDate, type Plan } from './plan';
-import { findNextOccurrence } from './series';
+import { findNextInstanceDate } from './series';
 import { MAX_REMINDER_OFFSET_MINUTES, type Task } from './task';
 
 /** Notifee documents a limit of 50 scheduled notifications. */
@@ -29,7 +29,7 @@ function* iterateTaskDates(plan: Plan, fromDate: IsoDate): Generator<IsoDate, vo
       if (nextDate === date) {
         break;
       }
-      const occurrence = findNextOccurrence(series, date);
+      const occurrence = findNextInstanceDate(series, date);
       if (occurrence !== null && (nextDate === undefined || occurrence < nextDate)) {
         nextDate = occurrence;
       }

@@ -67,7 +67,7 @@ export function expandSeries(seriesList: readonly Series[], date: IsoDate): Task
 }
 
 /** Returns the first date on or after `fromDate` on which `series` generates an instance. */
-export function findNextOccurrence(
+export function findNextInstanceDate(
   series: Pick<Series, 'repeatWeekdays' | 'startDate' | 'endDate'>,
   fromDate: IsoDate,
 ): IsoDate | null {

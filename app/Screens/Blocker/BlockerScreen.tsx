@@ -8,9 +8,9 @@ import { useIsLandscape } from '@Hooks/useIsLandscape';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BlockingStatusCard } from './Components/BlockingStatusCard';
 import { ProfileSection } from './Components/ProfileSection';
 import { RuleSection } from './Components/RuleSection';
-import { StatusCard } from './Components/StatusCard';
 import { StrictModeRow } from './Components/StrictModeRow';
 
 export function BlockerScreen(): ReactElement {
@@ -27,7 +27,7 @@ export function BlockerScreen(): ReactElement {
       }
     >
       <View style={[styles.section, isLandscape && styles.column]}>
-        <StatusCard />
+        <BlockingStatusCard />
         <StrictModeRow />
       </View>
       <View style={[styles.section, styles.rules, isLandscape && styles.column]}>

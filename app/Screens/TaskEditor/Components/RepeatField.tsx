@@ -3,7 +3,7 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { MIN_TOUCH_TARGET, RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
-import { findNextOccurrence } from '@Domain/Planner/series';
+import { findNextInstanceDate } from '@Domain/Planner/series';
 import { listWeekdays } from '@Domain/Time/period';
 import type { Weekday } from '@Domain/Time/types';
 import { useTimeFormatter } from '@Hooks/useTimeFormatter';
@@ -20,7 +20,7 @@ export function RepeatField({ input, color, onChange }: FieldProps): ReactElemen
   const { colors } = useTheme();
   const formatter = useTimeFormatter();
   const { date, repeatWeekdays } = input;
-  const firstDate = findNextOccurrence({ repeatWeekdays, startDate: date, endDate: null }, date);
+  const firstDate = findNextInstanceDate({ repeatWeekdays, startDate: date, endDate: null }, date);
   const startsLater = firstDate !== null && firstDate !== date;
 
   function toggleWeekday(weekday: Weekday): void {

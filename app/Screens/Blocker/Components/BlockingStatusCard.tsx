@@ -121,7 +121,7 @@ function useIsBlockerInUse(): boolean {
   return hasRules || hasSession || hasProtectedTask || strictMode;
 }
 
-export function StatusCard(): ReactElement | null {
+export function BlockingStatusCard(): ReactElement | null {
   const detectionState = usePermissionState('accessibility');
   const pausedUntil = useStore(useStores().blocker, (state) => state.pausedUntil);
   const isInUse = useIsBlockerInUse();
