@@ -1,3 +1,4 @@
+import { sumBy } from '@Domain/Common/collections';
 import { TASK_CATEGORIES, type TaskCategory } from '@Domain/Planner/category';
 import { occupiesTime } from '@Domain/Planner/freeTime';
 import type { Task } from '@Domain/Planner/task';
@@ -15,8 +16,9 @@ export function sumMinutesByCategory(tasks: readonly Task[]): CategoryTime[] {
   const countedTasks = tasks.filter(occupiesTime);
   return TASK_CATEGORIES.map((category) => ({
     category,
-    minutes: countedTasks
-      .filter((task) => task.category === category)
-      .reduce((total, task) => total + task.durationMinutes, 0),
+    minutes: sumBy(
+      countedTasks.filter((task) => task.category === category),
+      (task) => task.durationMinutes,
+    ),
   })).filter(({ minutes }) => minutes > 0);
 }

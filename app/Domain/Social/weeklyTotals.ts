@@ -1,3 +1,4 @@
+import { sumBy } from '@Domain/Common/collections';
 import { getFocusMinutesByDate } from '@Domain/Focus/focusMinutes';
 import type { FocusSession } from '@Domain/Focus/focusSession';
 import { getIsoWeekRange, shiftPeriod } from '@Domain/Time/period';
@@ -11,7 +12,7 @@ type SessionReader = (date: IsoDate) => readonly FocusSession[];
 export function getWeeklyTotal(readSessions: SessionReader, date: IsoDate): WeeklyTotal {
   const range = getIsoWeekRange(date);
   const dailyMinutes = [...getFocusMinutesByDate(readSessions, range).values()];
-  const minutes = dailyMinutes.reduce((sum, dayMinutes) => sum + dayMinutes, 0);
+  const minutes = sumBy(dailyMinutes, (dayMinutes) => dayMinutes);
   return { weekStart: range.startDate, minutes };
 }
 
